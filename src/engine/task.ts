@@ -1,0 +1,42 @@
+import { AppError } from '../errors/AppError';
+
+/** Accepted by every long computation. */
+export interface TaskOptions {
+  signal?: AbortSignal;
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Long enough to make the timer's cost negligible, and well under the 50 ms that a tap can wait. */
+const TIME_SLICE_MS = 24;
+
+export interface TimeSlicer {
+  /** Cheap enough for an inner loop: `if (slicer.isDue()) await slicer.yieldToUi(fraction)`. */
+  isDue(): boolean;
+  /** Lets the event loop run. Throws the `cancelled` error once the signal is aborted. */
+  yieldToUi(fraction?: number): Promise<void>;
+}
+
+export function throwIfAborted(signal?: AbortSignal): void {
+  if (signal?.aborted) {
+    throw new AppError('cancelled');
+  }
+}
+
+export function createTimeSlicer({
+  signal,
+  onProgress,
+}: TaskOptions = {}): TimeSlicer {
+  let sliceEndMs = Date.now() + TIME_SLICE_MS;
+  return {
+    isDue: () => Date.now() >= sliceEndMs,
+    async yieldToUi(fraction) {
+      if (fraction !== undefined) {
+        onProgress?.(fraction);
+      }
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      throwIfAborted(signal);
+      sliceEndMs = Date.now() + TIME_SLICE_MS;
+    },
+  };
+}
