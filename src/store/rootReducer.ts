@@ -1,8 +1,10 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 import type { z } from 'zod';
+import { accountReducer, accountStoredSchema } from './slices/accountSlice';
 import { settingsReducer, settingsStoredSchema } from './slices/settingsSlice';
 
 export const reducers = {
+  account: accountReducer,
   settings: settingsReducer,
 };
 
@@ -10,5 +12,6 @@ export type RootState = StateFromReducersMapObject<typeof reducers>;
 
 /** The persisted slices. A schema's keys are the keys that are stored. */
 export const storedSchemas: Partial<Record<keyof RootState, z.ZodObject>> = {
+  account: accountStoredSchema,
   settings: settingsStoredSchema,
 };
