@@ -5,8 +5,10 @@ export const settingsStoredSchema = z.object({
   hasAcceptedSafetyNotice: z.boolean(),
 });
 
-const initialState: z.infer<typeof settingsStoredSchema> = {
+const initialState = {
   hasAcceptedSafetyNotice: false,
+  /** True from a failed write of the stored state until the user has seen the message. */
+  hasStorageFailure: false,
 };
 
 const settingsSlice = createSlice({
@@ -16,8 +18,18 @@ const settingsSlice = createSlice({
     acceptSafetyNotice(state) {
       state.hasAcceptedSafetyNotice = true;
     },
+    reportStorageFailure(state) {
+      state.hasStorageFailure = true;
+    },
+    dismissStorageFailure(state) {
+      state.hasStorageFailure = false;
+    },
   },
 });
 
-export const { acceptSafetyNotice } = settingsSlice.actions;
+export const {
+  acceptSafetyNotice,
+  reportStorageFailure,
+  dismissStorageFailure,
+} = settingsSlice.actions;
 export const settingsReducer = settingsSlice.reducer;
