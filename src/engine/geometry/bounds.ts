@@ -1,0 +1,71 @@
+import type { Bounds, Coordinates, Point } from './types';
+
+/** Returns null when `paths` has no vertex. */
+export function calculateBounds(paths: Coordinates[]): Bounds | null {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const coordinates of paths) {
+    for (let index = 0; index < coordinates.length; index += 2) {
+      const x = coordinates[index];
+      const y = coordinates[index + 1];
+      minX = x < minX ? x : minX;
+      maxX = x > maxX ? x : maxX;
+      minY = y < minY ? y : minY;
+      maxY = y > maxY ? y : maxY;
+    }
+  }
+  return minX <= maxX ? { minX, minY, maxX, maxY } : null;
+}
+
+/** Returns the bounds that enclose every entry; null when there is none. */
+export function mergeBounds(boundsList: Array<Bounds | null>): Bounds | null {
+  return calculateBounds(
+    boundsList.map(bounds => (bounds ? getBoundsRing(bounds) : [])),
+  );
+}
+
+export function getBoundsWidth({ minX, maxX }: Bounds): number {
+  return maxX - minX;
+}
+
+export function getBoundsHeight({ minY, maxY }: Bounds): number {
+  return maxY - minY;
+}
+
+export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+/** Returns the four corners, counter-clockwise when Y points up. */
+export function getBoundsRing({ minX, minY, maxX, maxY }: Bounds): Coordinates {
+  return [minX, minY, maxX, minY, maxX, maxY, minX, maxY];
+}
+
+export function expandBounds(bounds: Bounds, margin: number): Bounds {
+  return {
+    minX: bounds.minX - margin,
+    minY: bounds.minY - margin,
+    maxX: bounds.maxX + margin,
+    maxY: bounds.maxY + margin,
+  };
+}
+
+export function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
+export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+  return (
+    first.minX <= second.maxX &&
+    second.minX <= first.maxX &&
+    first.minY <= second.maxY &&
+    second.minY <= first.maxY
+  );
+}

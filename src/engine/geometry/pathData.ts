@@ -1,0 +1,141 @@
+import svgpath from 'svgpath';
+import { appendCubic, appendQuadratic, CURVE_TOLERANCE_MM } from './curves';
+import { IDENTITY_MATRIX } from './matrix';
+import type { Coordinates, Matrix, Polyline } from './types';
+
+export interface FlattenOptions {
+  matrix?: Matrix;
+  /** Measured after `matrix` is applied. */
+  tolerance?: number;
+}
+
+/** Absolute segments, with no arc and no shorthand curve. */
+export type PathSegments = ReturnType<typeof svgpath>['segments'];
+
+/** Parses SVG path data up to its first error, as a browser does. */
+export function parsePathData(pathData: string): PathSegments {
+  return svgpath(pathData).abs().unshort().unarc().segments;
+}
+
+/** A gap below this fraction of the tolerance is rounding error, so the subpath is closed. */
+const CLOSING_GAP_RATIO = 0.1;
+
+function createPolyline(
+  coordinates: Coordinates,
+  hasCloseCommand: boolean,
+  tolerance: number,
+): Polyline {
+  const lastIndex = coordinates.length - 2;
+  const gap = Math.hypot(
+    coordinates[lastIndex] - coordinates[0],
+    coordinates[lastIndex + 1] - coordinates[1],
+  );
+  const endsAtStart = lastIndex >= 6 && gap <= tolerance * CLOSING_GAP_RATIO;
+  if (endsAtStart) {
+    coordinates.length = lastIndex;
+  }
+  return { coordinates, isClosed: hasCloseCommand || endsAtStart };
+}
+
+export function flattenPathSegments(
+  segments: PathSegments,
+  {
+    matrix = IDENTITY_MATRIX,
+    tolerance = CURVE_TOLERANCE_MM,
+  }: FlattenOptions = {},
+): Polyline[] {
+  const [a, b, c, d, e, f] = matrix;
+  const mapX = (x: number, y: number) => a * x + c * y + e;
+  const mapY = (x: number, y: number) => b * x + d * y + f;
+  const polylines: Polyline[] = [];
+  let coordinates: Coordinates = [];
+  let startX = 0;
+  let startY = 0;
+  let x = 0;
+  let y = 0;
+
+  function startSubpath(hasCloseCommand: boolean): void {
+    if (coordinates.length > 2) {
+      polylines.push(createPolyline(coordinates, hasCloseCommand, tolerance));
+    }
+    x = startX;
+    y = startY;
+    coordinates = [mapX(x, y), mapY(x, y)];
+  }
+
+  for (const segment of segments) {
+    switch (segment[0]) {
+      case 'C':
+        x = segment[5];
+        y = segment[6];
+        appendCubic(
+          coordinates,
+          mapX(segment[1], segment[2]),
+          mapY(segment[1], segment[2]),
+          mapX(segment[3], segment[4]),
+          mapY(segment[3], segment[4]),
+          mapX(x, y),
+          mapY(x, y),
+          tolerance,
+        );
+        break;
+      case 'Q':
+        x = segment[3];
+        y = segment[4];
+        appendQuadratic(
+          coordinates,
+          mapX(segment[1], segment[2]),
+          mapY(segment[1], segment[2]),
+          mapX(x, y),
+          mapY(x, y),
+          tolerance,
+        );
+        break;
+      case 'L':
+        x = segment[1];
+        y = segment[2];
+        coordinates.push(mapX(x, y), mapY(x, y));
+        break;
+      case 'H':
+        x = segment[1];
+        coordinates.push(mapX(x, y), mapY(x, y));
+        break;
+      case 'V':
+        y = segment[1];
+        coordinates.push(mapX(x, y), mapY(x, y));
+        break;
+      case 'M':
+        startX = segment[1];
+        startY = segment[2];
+        startSubpath(false);
+        break;
+      default:
+        startSubpath(true);
+    }
+  }
+  startSubpath(false);
+  return polylines;
+}
+
+export function flattenPathData(
+  pathData: string,
+  options?: FlattenOptions,
+): Polyline[] {
+  return flattenPathSegments(parsePathData(pathData), options);
+}
+
+function formatSubpath(coordinates: Coordinates, isClosed: boolean): string {
+  const numbers = coordinates.map(value => Math.round(value * 1000) / 1000);
+  return `M${numbers.join(' ')}${isClosed ? 'Z' : ''}`;
+}
+
+/** Returns SVG path data, to three decimals, for rings or polylines. */
+export function toPathData(paths: Array<Coordinates | Polyline>): string {
+  return paths
+    .map(path =>
+      Array.isArray(path)
+        ? formatSubpath(path, true)
+        : formatSubpath(path.coordinates, path.isClosed),
+    )
+    .join('');
+}
