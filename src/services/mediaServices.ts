@@ -1,4 +1,13 @@
+import { nanoid } from '@reduxjs/toolkit';
 import type { RgbaImage } from '../engine/image/types';
+
+export const JPEG_QUALITY_PERCENT = 92;
+export const IMPORT_DIRECTORY = 'imports';
+
+/** Returns an unused path for a file on its way into the app. */
+export function createImportPath(): string {
+  return `${IMPORT_DIRECTORY}/${nanoid()}`;
+}
 
 /** A copy inside the app's data directory, which the caller removes after use. */
 export interface PickedFile {

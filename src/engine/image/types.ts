@@ -11,8 +11,8 @@ export interface ToneImage {
   height: number;
   /** 0 is black and 255 is white. */
   tones: Uint8Array;
-  /** Separate from `tones`, so that inversion cannot burn a transparent pixel. */
-  alphas: Uint8Array;
+  /** Separate from `tones`, so that inversion cannot burn a transparent pixel. Null when opaque. */
+  alphas: Uint8Array | null;
 }
 
 /**
@@ -34,4 +34,16 @@ export interface RowReader {
   maxLevel: number;
   /** Overwrites `levels`, which has `grid.columnCount` entries. */
   readNextRow(levels: Uint8Array): void;
+}
+
+/** Rows from the top; one byte a pixel. */
+export interface Plane {
+  width: number;
+  height: number;
+  values: Uint8Array;
+}
+
+export interface PixelSize {
+  width: number;
+  height: number;
 }

@@ -1,0 +1,122 @@
+import type { BitmapLayer } from '../artwork/types';
+import { createScale, multiplyMatrices } from '../geometry/matrix';
+import type { Matrix } from '../geometry/types';
+import { createTimeSlicer, type TaskOptions } from '../task';
+import { createBitmapRowReader, getGridMatrix } from './bitmapRowReader';
+import { limitSize, resizeToneImage } from './resample';
+import { applyDotGain, createDensityPlane } from './toneCurve';
+import { applyPalette } from './toneImage';
+import type { Plane, RgbaImage, ToneImage } from './types';
+
+/** The fraction of each pixel that burns, from 0 to 255. */
+export interface MarkPreview {
+  coverage: Plane;
+  /** Maps pixel coordinates to the layer's millimetres. */
+  transform: Matrix;
+}
+
+const PROXY_SIDE_PX = 400;
+/** Single dots would beat against the screen's pixels when the preview is scaled. */
+const MIN_BLOCK_SIZE = 2;
+
+const proxiesByImage = new WeakMap<ToneImage, ToneImage>();
+
+/** Returns the expected coverage of a reduced image, quickly enough to follow a slider. */
+export function createProxyPreview(layer: BitmapLayer): MarkPreview {
+  const { image } = layer;
+  const proxy =
+    proxiesByImage.get(image) ??
+    resizeToneImage(image, limitSize(image, PROXY_SIDE_PX));
+  proxiesByImage.set(image, proxy);
+  return {
+    coverage: createDensityPlane(proxy, layer),
+    transform: multiplyMatrices(
+      layer.transform,
+      createScale(image.width / proxy.width, image.height / proxy.height),
+    ),
+  };
+}
+
+function addRow(sums: Uint16Array, levels: Uint8Array): void {
+  const count = levels.length;
+  for (let x = 0; x < count; x++) {
+    sums[x] += levels[x];
+  }
+}
+
+function averageBlocks(
+  columnSums: Uint16Array,
+  blockSize: number,
+  scale: number,
+  output: Uint8Array,
+): void {
+  const count = output.length;
+  let x = 0;
+  for (let block = 0; block < count; block++) {
+    let sum = 0;
+    for (const endX = x + blockSize; x < endX; x++) {
+      sum += columnSums[x];
+    }
+    output[block] = sum * scale + 0.5;
+  }
+}
+
+/**
+ * Averages the levels that the laser will burn over square blocks of whole cells, which cannot
+ * produce moiré. Returns null when the layer covers no cell.
+ */
+export async function createBurnPreview(
+  layer: BitmapLayer,
+  pitchMm: number,
+  maxSidePx: number,
+  options?: TaskOptions,
+): Promise<MarkPreview | null> {
+  const slicer = createTimeSlicer(options);
+  const { grid, maxLevel, readNextRow } = createBitmapRowReader(layer, pitchMm);
+  if (grid.rowCount === 0) {
+    return null;
+  }
+  const blockSize = Math.max(
+    MIN_BLOCK_SIZE,
+    Math.ceil(Math.max(grid.columnCount, grid.rowCount) / maxSidePx),
+  );
+  const width = Math.ceil(grid.columnCount / blockSize);
+  const height = Math.ceil(grid.rowCount / blockSize);
+  const values = new Uint8Array(width * height);
+  const levels = new Uint8Array(grid.columnCount);
+  const columnSums = new Uint16Array(width * blockSize);
+  const scale = 255 / (maxLevel * blockSize ** 2);
+  for (let row = 1; row <= grid.rowCount; row++) {
+    readNextRow(levels);
+    addRow(columnSums, levels);
+    if (row % blockSize === 0 || row === grid.rowCount) {
+      const end = Math.ceil(row / blockSize) * width;
+      const output = values.subarray(end - width, end);
+      averageBlocks(columnSums, blockSize, scale, output);
+      columnSums.fill(0);
+    }
+    if (slicer.isDue()) {
+      await slicer.yieldToUi(row / grid.rowCount);
+    }
+  }
+  return {
+    coverage: { width, height, values },
+    transform: multiplyMatrices(getGridMatrix(grid), createScale(blockSize)),
+  };
+}
+
+/** Paints `coverage` as `markColor` (`#RRGGBB`) on transparent, with the dot gain of a real burn. */
+export function paintMarks(coverage: Plane, markColor: string): RgbaImage {
+  const [red, green, blue] = [1, 3, 5].map(index =>
+    parseInt(markColor.slice(index, index + 2), 16),
+  );
+  const palette = Uint32Array.from({ length: 256 }, (_, value) => {
+    const alpha = Math.round(255 * applyDotGain(value / 255));
+    return red | (green << 8) | (blue << 16) | (alpha << 24);
+  });
+  return applyPalette(coverage, palette);
+}
+
+export function hasMarks(layer: BitmapLayer): boolean {
+  return createProxyPreview(layer).coverage.values.some(value => value > 0);
+}

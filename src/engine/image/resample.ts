@@ -1,0 +1,150 @@
+import type { PixelSize, Plane, ToneImage } from './types';
+
+/** Output sample `i` is centred on the source coordinate `start + (i + 0.5) · step`. */
+export interface AxisMapping {
+  start: number;
+  step: number;
+  count: number;
+}
+
+/** Overwrites `output` with the row at `rowIndex`. */
+export type RowSampler = (rowIndex: number, output: Uint8Array) => void;
+
+interface AxisFilter {
+  tapCount: number;
+  firstIndices: Int32Array;
+  /** `tapCount` weights for each output sample, which sum to 1. */
+  weights: Float64Array;
+}
+
+/**
+ * A tent filter as wide as the step: bilinear when enlarging, and a low-pass when reducing, so
+ * that stripes finer than the output become grey and not moiré.
+ */
+function createAxisFilter(
+  { start, step, count }: AxisMapping,
+  sourceCount: number,
+): AxisFilter {
+  const radius = Math.max(1, Math.abs(step));
+  const tapCount = Math.min(sourceCount, Math.ceil(2 * radius - 1e-6));
+  const firstIndices = new Int32Array(count);
+  const weights = new Float64Array(count * tapCount);
+  for (let index = 0; index < count; index++) {
+    const position = start + (index + 0.5) * step - 0.5;
+    const center = Math.min(sourceCount - 1, Math.max(0, position));
+    const firstIndex = Math.min(
+      sourceCount - tapCount,
+      Math.max(0, Math.floor(center - radius) + 1),
+    );
+    const offset = index * tapCount;
+    let weightSum = 0;
+    for (let tap = 0; tap < tapCount; tap++) {
+      const weight = Math.max(0, radius - Math.abs(firstIndex + tap - center));
+      weights[offset + tap] = weight;
+      weightSum += weight;
+    }
+    for (let tap = 0; tap < tapCount; tap++) {
+      weights[offset + tap] /= weightSum;
+    }
+    firstIndices[index] = firstIndex;
+  }
+  return { tapCount, firstIndices, weights };
+}
+
+function blendRows(
+  { width, values }: Plane,
+  { tapCount, firstIndices, weights }: AxisFilter,
+  rowIndex: number,
+  blended: Float64Array,
+): void {
+  // Two taps a pass, which halves the loop overhead on an interpreter.
+  for (let tap = 0; tap < tapCount; tap += 2) {
+    const hasPair = tap + 1 < tapCount;
+    const offset = (firstIndices[rowIndex] + tap) * width;
+    const upper = values.subarray(offset, offset + width);
+    const lower = hasPair ? values.subarray(offset + width) : upper;
+    const upperWeight = weights[rowIndex * tapCount + tap];
+    const lowerWeight = hasPair ? weights[rowIndex * tapCount + tap + 1] : 0;
+    if (tap === 0) {
+      for (let x = 0; x < width; x++) {
+        blended[x] = upper[x] * upperWeight + lower[x] * lowerWeight;
+      }
+    } else if (upperWeight + lowerWeight > 0) {
+      for (let x = 0; x < width; x++) {
+        blended[x] += upper[x] * upperWeight + lower[x] * lowerWeight;
+      }
+    }
+  }
+}
+
+function blendColumns(
+  blended: Float64Array,
+  { tapCount, firstIndices, weights }: AxisFilter,
+  output: Uint8Array,
+): void {
+  const count = firstIndices.length;
+  let weightIndex = 0;
+  for (let index = 0; index < count; index++) {
+    let sum = 0.5;
+    let x = firstIndices[index];
+    const endX = x + tapCount;
+    do {
+      sum += blended[x] * weights[weightIndex++];
+    } while (++x < endX);
+    output[index] = sum;
+  }
+}
+
+export function createSeparableSampler(
+  plane: Plane,
+  columns: AxisMapping,
+  rows: AxisMapping,
+): RowSampler {
+  const columnFilter = createAxisFilter(columns, plane.width);
+  const rowFilter = createAxisFilter(rows, plane.height);
+  const blended = new Float64Array(plane.width);
+  return (rowIndex, output) => {
+    blendRows(plane, rowFilter, rowIndex, blended);
+    blendColumns(blended, columnFilter, output);
+  };
+}
+
+export function resizePlane(plane: Plane, { width, height }: PixelSize): Plane {
+  if (width === plane.width && height === plane.height) {
+    return plane;
+  }
+  const sampleRow = createSeparableSampler(
+    plane,
+    { start: 0, step: plane.width / width, count: width },
+    { start: 0, step: plane.height / height, count: height },
+  );
+  const values = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    sampleRow(y, values.subarray(y * width));
+  }
+  return { width, height, values };
+}
+
+export function resizeToneImage(image: ToneImage, size: PixelSize): ToneImage {
+  const resizeValues = (values: Uint8Array) =>
+    resizePlane({ width: image.width, height: image.height, values }, size)
+      .values;
+  return {
+    width: size.width,
+    height: size.height,
+    tones: resizeValues(image.tones),
+    alphas: image.alphas && resizeValues(image.alphas),
+  };
+}
+
+/** Returns `size` reduced in proportion so that neither side exceeds `maxSidePx`. */
+export function limitSize(
+  { width, height }: PixelSize,
+  maxSidePx: number,
+): PixelSize {
+  const scale = Math.min(1, maxSidePx / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
