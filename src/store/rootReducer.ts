@@ -1,6 +1,7 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import { accountReducer, accountStoredSchema } from './slices/accountSlice';
+import { editorReducer, editorStoredSchema } from './slices/editorSlice';
 import {
   materialsReducer,
   materialsStoredSchema,
@@ -9,6 +10,7 @@ import { settingsReducer, settingsStoredSchema } from './slices/settingsSlice';
 
 export const reducers = {
   account: accountReducer,
+  editor: editorReducer,
   materials: materialsReducer,
   settings: settingsReducer,
 };
@@ -18,6 +20,7 @@ export type RootState = StateFromReducersMapObject<typeof reducers>;
 /** The persisted slices. A schema's keys are the keys that are stored. */
 export const storedSchemas: Partial<Record<keyof RootState, z.ZodObject>> = {
   account: accountStoredSchema,
+  editor: editorStoredSchema,
   materials: materialsStoredSchema,
   settings: settingsStoredSchema,
 };

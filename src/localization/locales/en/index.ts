@@ -13,6 +13,7 @@ import svgImport from './svgImport.json';
 import accountErrors from './errors/account.json';
 import artworkErrors from './errors/artwork.json';
 import commonErrors from './errors/common.json';
+import editorErrors from './errors/editor.json';
 import jobErrors from './errors/job.json';
 import laserErrors from './errors/laser.json';
 import photoErrors from './errors/photo.json';
@@ -35,6 +36,7 @@ export const en = {
     ...accountErrors,
     ...artworkErrors,
     ...commonErrors,
+    ...editorErrors,
     ...jobErrors,
     ...laserErrors,
     ...photoErrors,

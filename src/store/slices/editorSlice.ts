@@ -1,0 +1,180 @@
+import {
+  createSelector,
+  createSlice,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { designSchema, type Design } from '../../../schemas/design';
+import type { DesignObject } from '../../../schemas/designObject';
+import type { RootState } from '../types';
+
+export const MAX_UNDO_STEP_COUNT = 100;
+
+export const editorStoredSchema = z.object({
+  draft: designSchema.nullable(),
+  hasUnsavedEdits: z.boolean(),
+});
+
+interface EditorState extends z.infer<typeof editorStoredSchema> {
+  selectedIds: string[];
+  undoStack: Design[];
+  redoStack: Design[];
+  /** The `mergeKey` of the latest edit. A further edit with the same key extends that undo step. */
+  mergeKey: string | null;
+}
+
+const initialState: EditorState = {
+  draft: null,
+  hasUnsavedEdits: false,
+  selectedIds: [],
+  undoStack: [],
+  redoStack: [],
+  mergeKey: null,
+};
+
+/** `updatedAt` always increases, so that it identifies one revision of the draft. */
+function applyRevision(state: EditorState, design: Design, timeMs: number) {
+  const previousMs = state.draft ? Date.parse(state.draft.updatedAt) : 0;
+  const updatedAt = new Date(Math.max(timeMs, previousMs + 1)).toISOString();
+  const objectIds = new Set(design.objects.map(({ id }) => id));
+  state.draft = { ...design, updatedAt };
+  state.hasUnsavedEdits = true;
+  if (!state.selectedIds.every(id => objectIds.has(id))) {
+    state.selectedIds = state.selectedIds.filter(id => objectIds.has(id));
+  }
+}
+
+function createHistoryReducer(
+  sourceName: 'undoStack' | 'redoStack',
+  targetName: 'undoStack' | 'redoStack',
+) {
+  return {
+    prepare: () => ({ payload: Date.now() }),
+    reducer(state: EditorState, { payload: timeMs }: PayloadAction<number>) {
+      const design = original(state)?.[sourceName].at(-1);
+      if (design && state.draft) {
+        state[sourceName].pop();
+        state[targetName].push(state.draft);
+        state.mergeKey = null;
+        applyRevision(state, design, timeMs);
+      }
+    },
+  };
+}
+
+const editorSlice = createSlice({
+  name: 'editor',
+  initialState,
+  reducers: {
+    /** Replaces the draft and its history. The caller asks first when `selectIsDraftUnsaved` is true. */
+    openDesign: (_state, { payload: draft }: PayloadAction<Design>) => ({
+      ...initialState,
+      draft,
+    }),
+    discardDraft: () => initialState,
+    /** Edits go through `updateDraft`, which validates them first. */
+    recordEdit(
+      state,
+      action: PayloadAction<{
+        design: Design;
+        mergeKey: string | null;
+        timeMs: number;
+      }>,
+    ) {
+      const { design, mergeKey, timeMs } = action.payload;
+      if (state.draft && (mergeKey === null || mergeKey !== state.mergeKey)) {
+        state.undoStack.push(state.draft);
+        state.undoStack.splice(0, state.undoStack.length - MAX_UNDO_STEP_COUNT);
+      }
+      state.redoStack = [];
+      state.mergeKey = mergeKey;
+      applyRevision(state, design, timeMs);
+    },
+    /** Makes the next edit a new undo step, whatever its `mergeKey`. */
+    endUndoStep(state) {
+      state.mergeKey = null;
+    },
+    undoEdit: createHistoryReducer('undoStack', 'redoStack'),
+    redoEdit: createHistoryReducer('redoStack', 'undoStack'),
+    /** Takes the revision that was saved, and does nothing when the draft has changed since. */
+    markDraftSaved(
+      state,
+      { payload }: PayloadAction<Pick<Design, 'id' | 'updatedAt'>>,
+    ) {
+      if (
+        state.draft?.id === payload.id &&
+        state.draft.updatedAt === payload.updatedAt
+      ) {
+        state.hasUnsavedEdits = false;
+      }
+    },
+    /** For a draft whose saved copy was deleted. */
+    markDraftUnsaved(state) {
+      state.hasUnsavedEdits = true;
+    },
+    setSelection(state, { payload: objectIds }: PayloadAction<string[]>) {
+      state.selectedIds = objectIds;
+    },
+    toggleSelection(state, { payload: objectId }: PayloadAction<string>) {
+      state.selectedIds = state.selectedIds.includes(objectId)
+        ? state.selectedIds.filter(id => id !== objectId)
+        : [...state.selectedIds, objectId];
+    },
+  },
+});
+
+export const {
+  openDesign,
+  discardDraft,
+  recordEdit,
+  endUndoStep,
+  undoEdit,
+  redoEdit,
+  markDraftSaved,
+  markDraftUnsaved,
+  setSelection,
+  toggleSelection,
+} = editorSlice.actions;
+export const editorReducer = editorSlice.reducer;
+
+const NO_OBJECTS: DesignObject[] = [];
+
+export function selectDraft(state: RootState): Design | null {
+  return state.editor.draft;
+}
+
+export function selectObjects(state: RootState): DesignObject[] {
+  return state.editor.draft?.objects ?? NO_OBJECTS;
+}
+
+/** True when replacing the draft would lose artwork. */
+export function selectIsDraftUnsaved(state: RootState): boolean {
+  return state.editor.hasUnsavedEdits && selectObjects(state).length > 0;
+}
+
+export function selectSelectedIds(state: RootState): string[] {
+  return state.editor.selectedIds;
+}
+
+/** In paint order. */
+export const selectSelectedObjects = createSelector(
+  [selectObjects, selectSelectedIds],
+  (objects, selectedIds) =>
+    objects.filter(({ id }) => selectedIds.includes(id)),
+);
+
+export function selectCanUndo(state: RootState): boolean {
+  return state.editor.undoStack.length > 0;
+}
+
+export function selectCanRedo(state: RootState): boolean {
+  return state.editor.redoStack.length > 0;
+}
+
+/** The draft and every revision that undo or redo can restore. Their media files are in use. */
+export function selectDraftRevisions({ editor }: RootState): Design[] {
+  return editor.draft
+    ? [...editor.undoStack, editor.draft, ...editor.redoStack]
+    : [];
+}
