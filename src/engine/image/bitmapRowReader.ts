@@ -13,6 +13,17 @@ import { createDensityPlane } from './toneCurve';
 import type { RasterGrid, RowReader } from './types';
 
 const GRID_TOLERANCE = 1e-6;
+/** Shading burns narrower lines than dots at full power do, so its rows lie closer. */
+const SHADING_PITCH_RATIO = 0.8;
+
+export function getBitmapPitchMm(
+  { mode }: Pick<BitmapLayer, 'mode'>,
+  lineIntervalMm: number,
+): number {
+  return mode === 'shading'
+    ? lineIntervalMm * SHADING_PITCH_RATIO
+    : lineIntervalMm;
+}
 
 /** Keeps the marks inside the bounds of `hull`: whole cells along a row, and row centres across. */
 function calculateGrid(hull: Coordinates, pitchMm: number): RasterGrid {

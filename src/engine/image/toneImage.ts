@@ -11,11 +11,24 @@ export const FULL_CROP: Crop = {
   height: 1,
 };
 
+export const MIN_OPAQUE_WORD = 0xff000000;
+
 /** Reads pixels as one little-endian word each, which takes a quarter of the array accesses. */
 export function getPixelWords({ width, height, pixels }: RgbaImage) {
   const aligned =
     pixels.byteOffset % 4 === 0 ? pixels : Uint8Array.from(pixels);
   return new Uint32Array(aligned.buffer, aligned.byteOffset, width * height);
+}
+
+export function hasTransparency(image: RgbaImage): boolean {
+  const words = getPixelWords(image);
+  const count = words.length;
+  for (let index = 0; index < count; index++) {
+    if (words[index] < MIN_OPAQUE_WORD) {
+      return true;
+    }
+  }
+  return false;
 }
 
 export function convertToToneImage(image: RgbaImage): ToneImage {
@@ -31,7 +44,7 @@ export function convertToToneImage(image: RgbaImage): ToneImage {
         ((word >> 8) & 255) * 150 +
         ((word >> 16) & 255) * 29) >>
       8;
-    if (word < 0xff000000) {
+    if (word < MIN_OPAQUE_WORD) {
       alphas ??= new Uint8Array(count).fill(255);
       alphas[index] = word >>> 24;
     }
