@@ -15,6 +15,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when the child scrolls itself or fills the screen; it then gets no padding. */
   isScrollable?: boolean;
+  /** Centres short content vertically. */
+  isCentered?: boolean;
   maxWidth?: number;
   isDark?: boolean;
 }
@@ -25,6 +27,7 @@ export function Screen({
   children,
   footer,
   isScrollable = true,
+  isCentered,
   maxWidth = MaxWidth.form,
   isDark,
 }: ScreenProps) {
@@ -56,6 +59,7 @@ export function Screen({
             contentContainerStyle={[
               columnStyle,
               styles.content,
+              isCentered && styles.centeredContent,
               !footer && bottomPadding,
             ]}
           >
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     paddingTop: Spacing.xs,
     paddingBottom: Spacing.lg,
   },
+  centeredContent: { justifyContent: 'center' },
   footer: {
     gap: Spacing.sm,
     paddingHorizontal: Spacing.lg,

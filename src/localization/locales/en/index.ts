@@ -1,6 +1,7 @@
 import account from './account.json';
 import ai from './ai.json';
 import art from './art.json';
+import artPieces from './artPieces.json';
 import burn from './burn.json';
 import common from './common.json';
 import designs from './designs.json';
@@ -22,6 +23,7 @@ export const en = {
   account,
   ai,
   art,
+  artPieces,
   burn,
   common,
   designs,
