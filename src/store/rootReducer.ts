@@ -6,12 +6,14 @@ import {
   materialsReducer,
   materialsStoredSchema,
 } from './slices/materialsSlice';
+import { previewReducer, previewStoredSchema } from './slices/previewSlice';
 import { settingsReducer, settingsStoredSchema } from './slices/settingsSlice';
 
 export const reducers = {
   account: accountReducer,
   editor: editorReducer,
   materials: materialsReducer,
+  preview: previewReducer,
   settings: settingsReducer,
 };
 
@@ -22,5 +24,6 @@ export const storedSchemas: Partial<Record<keyof RootState, z.ZodObject>> = {
   account: accountStoredSchema,
   editor: editorStoredSchema,
   materials: materialsStoredSchema,
+  preview: previewStoredSchema,
   settings: settingsStoredSchema,
 };
