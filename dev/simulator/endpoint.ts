@@ -1,0 +1,24 @@
+import type { LaserEndpoint } from '../../src/services/deviceServices';
+
+/** Where `npm run dev` serves the simulator. */
+export const SIMULATOR_ENDPOINT: LaserEndpoint = {
+  host: '127.0.0.1',
+  port: 4080,
+  tcpPort: 4023,
+};
+
+/** On the HTTP port: a WebSocket that stands for the TCP port named by its `port` parameter. */
+export const BRIDGE_PATH = '/simulator/socket';
+
+export function isLoopbackHost(host: string): boolean {
+  return (
+    host === 'localhost' || /^127(\.(25[0-5]|2[0-4]\d|1?\d?\d)){3}$/.test(host)
+  );
+}
+
+/** Keeps the stand-ins away from any real laser on the developer's network. */
+export function assertLoopbackHost(host: string): void {
+  if (!isLoopbackHost(host)) {
+    throw new Error(`host=${host} is not a loopback address`);
+  }
+}
