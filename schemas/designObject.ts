@@ -51,7 +51,7 @@ export const textPayloadSchema = z.object({
   letterSpacing: z.number().min(-0.2).max(1),
   /** Baseline distance, as a multiple of the em size. */
   lineSpacing: z.number().min(0.5).max(3),
-  /** Angle that the longest line spans: positive arches up, negative down, 0 is straight. */
+  /** Angle that the text spans: positive arches up, negative down, 0 is straight. */
   arc_deg: z.number().min(-360).max(360),
 });
 
@@ -68,7 +68,7 @@ export const SHAPE_TYPES = [
 export const shapePayloadSchema = z.object({
   /** `toneRamp` is the test card's light-to-dark gradient, burnt in the object's `photoMode`. */
   type: z.enum([...SHAPE_TYPES, 'toneRamp']),
-  /** Thickness measured inwards from the edge; 0 is a solid shape. */
+  /** Thickness measured inwards from the edge; 0 is a solid shape. A line ignores it: its thickness is `h_mm`. */
   border_mm: z.number().min(0),
   cornerRadius_mm: z.number().min(0),
   /** Sides of a polygon, or points of a star. */

@@ -32,7 +32,8 @@ export interface BitmapLayer {
   isInverted: boolean;
 }
 
-export type ArtworkLayer = FillLayer | LineLayer | BitmapLayer;
+export type VectorLayer = FillLayer | LineLayer;
+export type ArtworkLayer = VectorLayer | BitmapLayer;
 
 /** What a design burns, in bed millimetres with the origin at the front left and Y up. */
 export interface Artwork {

@@ -85,3 +85,9 @@ export function toRings(polylines: Polyline[]): Coordinates[] {
     .map(polyline => polyline.coordinates)
     .filter(coordinates => coordinates.length >= 6);
 }
+
+/** Reverses all of `rings` when their total area is negative, so that overlapping shapes add up. */
+export function orientRings(rings: Coordinates[]): Coordinates[] {
+  const area = rings.reduce((sum, ring) => sum + calculateSignedArea(ring), 0);
+  return area < 0 ? rings.map(reverseCoordinates) : rings;
+}
