@@ -42,13 +42,16 @@ export interface JobCheckpoint {
   markedBounds: Bounds | null;
 }
 
-export interface JobSummary {
-  byteCount: number;
+export interface JobEstimate {
   estimatedSeconds: number;
   /** Bounds of the ink, without overscan. */
   bounds: Bounds;
-  /** A few hundred at most, evenly spaced in time. */
-  checkpoints: JobCheckpoint[];
   /** Described by the same table as errors. */
   warnings: Failure[];
+}
+
+export interface JobSummary extends JobEstimate {
+  byteCount: number;
+  /** A few hundred at most, evenly spaced in time. The last one is the end of the job. */
+  checkpoints: JobCheckpoint[];
 }

@@ -1,0 +1,80 @@
+import {
+  calculateBounds,
+  getBoundsCenter,
+  getBoundsHeight,
+  getBoundsWidth,
+} from '../geometry/bounds';
+import { calculateSignedArea } from '../geometry/polygon';
+import type { Bounds, Point, Polyline } from '../geometry/types';
+import type { TimeSlicer } from '../task';
+import { forEachSliced } from './forEachSliced';
+
+interface NestingNode {
+  polyline: Polyline;
+  bounds: Bounds;
+  center: Point;
+  boundsArea: number;
+  area: number;
+  parents: NestingNode[];
+  depth: number;
+}
+
+/** Negative when `first` is the larger. A circle is smaller than the square that it touches. */
+function compareSizes(first: NestingNode, second: NestingNode): number {
+  return second.boundsArea - first.boundsArea || second.area - first.area;
+}
+
+/**
+ * Groups cuts from the innermost to the outermost. A path counts as inside every larger path whose
+ * bounds hold its centre. That includes a slot across an outline and an outline with gaps for tabs,
+ * and a false match only changes the order of two unrelated cuts.
+ */
+export async function groupByNesting(
+  polylines: Polyline[],
+  slicer: TimeSlicer,
+): Promise<Polyline[][]> {
+  const nodes: NestingNode[] = [];
+  await forEachSliced(polylines, slicer, polyline => {
+    const bounds = calculateBounds([polyline.coordinates]);
+    if (bounds) {
+      nodes.push({
+        polyline,
+        bounds,
+        center: getBoundsCenter(bounds),
+        boundsArea: getBoundsWidth(bounds) * getBoundsHeight(bounds),
+        area: Math.abs(calculateSignedArea(polyline.coordinates)),
+        parents: [],
+        depth: 0,
+      });
+    }
+  });
+
+  // Sweeps from left to right, so that each centre meets only the bounds that span its X.
+  const waiting = [...nodes].sort((a, b) => b.bounds.minX - a.bounds.minX);
+  let active: NestingNode[] = [];
+  nodes.sort((a, b) => a.center.x - b.center.x);
+  await forEachSliced(nodes, slicer, node => {
+    const { x, y } = node.center;
+    while (waiting.length > 0 && waiting[waiting.length - 1].bounds.minX <= x) {
+      active.push(...waiting.splice(-1));
+    }
+    active = active.filter(({ bounds }) => bounds.maxX >= x);
+    node.parents = active.filter(
+      other =>
+        other.bounds.minY <= y &&
+        other.bounds.maxY >= y &&
+        compareSizes(other, node) < 0,
+    );
+  });
+
+  const groups: Polyline[][] = [];
+  await forEachSliced(nodes.sort(compareSizes), slicer, node => {
+    node.depth = node.parents.reduce(
+      (depth, parent) => Math.max(depth, parent.depth + 1),
+      0,
+    );
+    groups[node.depth] ??= [];
+    groups[node.depth].push(node.polyline);
+  });
+  return groups.reverse();
+}

@@ -1,0 +1,181 @@
+import type { Coordinates } from '../geometry/types';
+import type { TimeSlicer } from '../task';
+import { forEachSliced } from './forEachSliced';
+import {
+  addToRow,
+  appendSpan,
+  NO_SPANS,
+  subtractSpans,
+  type SpanRows,
+  type Spans,
+} from './spans';
+import { UM_PER_MM } from './strokes';
+
+/** Finer than one motor step of these machines (12.5 µm); a third decimal would only cost bytes. */
+const X_RESOLUTION_UM = 10;
+
+/** About one beam width. A shorter span is widened to this, or it would leave no visible mark. */
+const MIN_SPAN_UM = 100;
+
+/** Edges closer together than this fraction of a row coincide, and enclose no ink. */
+const MIN_THICKNESS_ROWS = 0.01;
+
+const EDGES_PER_BATCH = 32;
+
+/** The part of a shallow edge between two scan rows. `y` is in rows, and `left` and `right` in µm. */
+interface EdgePiece {
+  left: number;
+  right: number;
+  y: number;
+  sign: number;
+}
+
+interface EdgeTable {
+  /** Per row, each crossing as `2 · x + 1` for a rising edge and `2 · x` for a falling one. */
+  crossings: Map<number, number[]>;
+  /** Keyed by the row in front of the pieces. */
+  pieces: Map<number, EdgePiece[]>;
+}
+
+function appendEntry<T>(table: Map<number, T[]>, row: number, entry: T): void {
+  const entries = table.get(row);
+  if (entries) {
+    entries.push(entry);
+  } else {
+    table.set(row, [entry]);
+  }
+}
+
+function snapX(xUm: number): number {
+  return Math.round(xUm / X_RESOLUTION_UM) * X_RESOLUTION_UM;
+}
+
+function addEdges(
+  table: EdgeTable,
+  ring: Coordinates,
+  firstEdge: number,
+  pitchUm: number,
+): void {
+  const rowsPerMm = UM_PER_MM / pitchUm;
+  const end = Math.min(ring.length, (firstEdge + EDGES_PER_BATCH) * 2);
+  for (let from = firstEdge * 2; from < end; from += 2) {
+    const to = (from + 2) % ring.length;
+    const isRising = ring[to + 1] > ring[from + 1];
+    const low = isRising ? from : to;
+    const high = isRising ? to : from;
+    const lowX = ring[low] * UM_PER_MM;
+    const highX = ring[high] * UM_PER_MM;
+    // Row `r` is scanned at y = r in these units.
+    const lowY = ring[low + 1] * rowsPerMm - 0.5;
+    const highY = ring[high + 1] * rowsPerMm - 0.5;
+    const slope = (highX - lowX) / (highY - lowY);
+    const isShallow = Math.abs(slope) >= pitchUm;
+
+    let previousX = snapX(lowX);
+    let previousY = lowY;
+    for (let row = Math.ceil(lowY); ; row++) {
+      const isCrossed = row < highY;
+      const x = snapX(isCrossed ? lowX + (row - lowY) * slope : highX);
+      if (isShallow && x !== previousX) {
+        appendEntry(table.pieces, row - 1, {
+          left: Math.min(previousX, x),
+          right: Math.max(previousX, x),
+          y: (previousY + Math.min(row, highY)) / 2,
+          sign: ring[to] > ring[from] ? 1 : -1,
+        });
+      }
+      if (!isCrossed) {
+        break;
+      }
+      appendEntry(table.crossings, row, 2 * x + (isRising ? 1 : 0));
+      previousX = x;
+      previousY = row;
+    }
+  }
+}
+
+function appendVisibleSpan(spans: Spans, start: number, end: number): void {
+  const padding = snapX(Math.max(0, MIN_SPAN_UM - (end - start)) / 2);
+  appendSpan(spans, start - padding, end + padding);
+}
+
+/** Applies the non-zero winding rule to one row. */
+function resolveCrossings(crossings: number[]): Spans {
+  const spans: Spans = [];
+  let winding = 0;
+  let start = 0;
+  crossings.sort((a, b) => a - b);
+  for (let index = 0; index < crossings.length; index++) {
+    const x = crossings[index] >> 1;
+    if (winding === 0) {
+      start = x;
+    }
+    winding += crossings[index] & 1 ? 1 : -1;
+    if (winding === 0 && x > start) {
+      appendVisibleSpan(spans, start, x);
+    }
+  }
+  return spans;
+}
+
+/**
+ * Finds ink that lies wholly between `frontRow` and the next row: an edge passes there, yet neither
+ * row is marked. Such ink goes to the nearer of the two rows.
+ */
+function addDropouts(
+  dropouts: SpanRows,
+  rows: SpanRows,
+  frontRow: number,
+  pieces: EdgePiece[],
+): void {
+  const extents: Spans = [];
+  pieces.sort((a, b) => a.left - b.left);
+  pieces.forEach(({ left, right }) => appendSpan(extents, left, right));
+  const missed = subtractSpans(
+    subtractSpans(extents, rows.get(frontRow) ?? NO_SPANS),
+    rows.get(frontRow + 1) ?? NO_SPANS,
+  );
+  for (let index = 0; index < missed.length; index += 2) {
+    const middle = (missed[index] + missed[index + 1]) / 2;
+    const edges = pieces.filter(
+      ({ left, right }) => left <= middle && middle < right,
+    );
+    const thickness = edges.reduce((sum, { y, sign }) => sum + y * sign, 0);
+    if (Math.abs(thickness) >= MIN_THICKNESS_ROWS) {
+      const meanY = edges.reduce((sum, { y }) => sum + y, 0) / edges.length;
+      const spans: Spans = [];
+      appendVisibleSpan(spans, missed[index], missed[index + 1]);
+      addToRow(dropouts, Math.max(0, Math.round(meanY)), spans);
+    }
+  }
+}
+
+/** Returns the spans that `rings` fill by the non-zero rule, with thin features kept. */
+export async function rasterizeFill(
+  rings: Coordinates[],
+  pitchUm: number,
+  slicer: TimeSlicer,
+): Promise<SpanRows> {
+  const table: EdgeTable = { crossings: new Map(), pieces: new Map() };
+  for (const ring of rings) {
+    for (let edge = 0; edge * 2 < ring.length; edge += EDGES_PER_BATCH) {
+      addEdges(table, ring, edge, pitchUm);
+      if (slicer.isDue()) {
+        await slicer.yieldToUi();
+      }
+    }
+  }
+
+  const rows: SpanRows = new Map();
+  const dropouts: SpanRows = new Map();
+  await forEachSliced(table.crossings, slicer, ([row, crossings]) =>
+    addToRow(rows, row, resolveCrossings(crossings)),
+  );
+  await forEachSliced(table.pieces, slicer, ([row, pieces]) =>
+    addDropouts(dropouts, rows, row, pieces),
+  );
+  await forEachSliced(dropouts, slicer, ([row, spans]) =>
+    addToRow(rows, row, spans),
+  );
+  return rows;
+}
