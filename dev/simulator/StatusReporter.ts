@@ -4,14 +4,17 @@ import type { Machine } from './Machine';
 import type { Point } from './options';
 import type { SdJob } from './SdJob';
 
-/** GRBL includes the work offset in one report out of this many, and after it changes. */
-const OFFSET_INTERVAL = { idle: 10, busy: 30 };
+/** GRBL includes each of these fields in one report out of this many, and after it changes. */
+const IDLE_INTERVAL = { WCO: 10, Ov: 10 };
+const BUSY_INTERVAL = { WCO: 30, Ov: 20 };
 
 export class StatusReporter {
   private readonly hardware: Hardware;
   private readonly machine: Machine;
-  private reportsUntilOffset = 0;
-  private reportedOffset = '';
+  private readonly periodicFields = new Map<
+    string,
+    { value: string; remainingReportCount: number }
+  >();
 
   constructor(hardware: Hardware, machine: Machine) {
     this.hardware = hardware;
@@ -19,7 +22,12 @@ export class StatusReporter {
   }
 
   restartCadence(): void {
-    this.reportsUntilOffset = 0;
+    this.periodicFields.clear();
+  }
+
+  /** Puts the overrides in the next report, so that a client knows the time scale from the start. */
+  announceOverrides(): void {
+    this.periodicFields.delete('Ov');
   }
 
   /** Returns the lines that answer `?`. */
@@ -62,20 +70,42 @@ export class StatusReporter {
       : `WPos:${this.formatPoint({ x: x - offset.x, y: y - offset.y })}`;
   }
 
+  /** The time scale shows as the feed override, which is how a real laser says that it runs fast. */
   private takePeriodicFields(): string[] {
-    const offset = this.formatPoint(this.machine.workCoordinateOffset);
-    if (this.reportsUntilOffset > 0 && offset === this.reportedOffset) {
-      this.reportsUntilOffset -= 1;
-      return this.reportsUntilOffset === OFFSET_INTERVAL.idle - 2
-        ? ['Ov:100,100,100']
-        : [];
+    const { state, workCoordinateOffset } = this.machine;
+    const interval =
+      state === 'Idle' || state === 'Alarm' ? IDLE_INTERVAL : BUSY_INTERVAL;
+    const feedOverridePercent =
+      Math.round(100 * this.hardware.options.timeScale) || 100;
+    return [
+      ...this.takeFieldIfDue(
+        'WCO',
+        this.formatPoint(workCoordinateOffset),
+        interval.WCO,
+      ),
+      ...this.takeFieldIfDue(
+        'Ov',
+        `${feedOverridePercent},100,100`,
+        interval.Ov,
+      ),
+    ];
+  }
+
+  private takeFieldIfDue(
+    name: string,
+    value: string,
+    interval: number,
+  ): string[] {
+    const last = this.periodicFields.get(name);
+    if (last?.value === value && last.remainingReportCount > 0) {
+      last.remainingReportCount -= 1;
+      return [];
     }
-    const isIdle =
-      this.machine.state === 'Idle' || this.machine.state === 'Alarm';
-    this.reportsUntilOffset =
-      (isIdle ? OFFSET_INTERVAL.idle : OFFSET_INTERVAL.busy) - 1;
-    this.reportedOffset = offset;
-    return [`WCO:${offset}`];
+    this.periodicFields.set(name, {
+      value,
+      remainingReportCount: interval - 1,
+    });
+    return [`${name}:${value}`];
   }
 
   private formatCardFields(job: SdJob | null): string[] {

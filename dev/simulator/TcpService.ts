@@ -47,6 +47,9 @@ export class TcpService implements Client {
       this.connections.add(connection);
       connection.setPaused(this.pauseCount > 0);
       this.endJobOnConnectionChange();
+      this.host.useController(({ statusReporter }) =>
+        statusReporter.announceOverrides(),
+      );
       if (family.hasConnectBanner) {
         connection.sendLines('', family.banner);
       }

@@ -192,6 +192,7 @@ export function runFile(
     } else if (family.runReply === 'ok') {
       client.sendLines('ok');
     }
+    controller.statusReporter.announceOverrides();
   }
 }
 

@@ -3,6 +3,16 @@ import type { Hardware } from './Hardware';
 
 type Setting = [name: string, value: number | boolean];
 
+/** FluidNC's configuration paths for the numbered settings. */
+const NUMBER_BY_PATH: Partial<Record<string, string>> = {
+  '/axes/x/max_rate_mm_per_min': '110',
+  '/axes/y/max_rate_mm_per_min': '111',
+  '/axes/x/acceleration_mm_per_sec2': '120',
+  '/axes/y/acceleration_mm_per_sec2': '121',
+  '/axes/x/max_travel_mm': '130',
+  '/axes/y/max_travel_mm': '131',
+};
+
 function getLaserModeAccess({ options, family }: Hardware) {
   return (
     options.laserModeAccess ??
@@ -29,6 +39,7 @@ function listNumberedSettings(hardware: Hardware): Setting[] {
         ? Number(isXHomedToMinimum) + 2 * Number(isYHomedToMinimum)
         : 0,
     ],
+    !family.areSettingsReadOnly && ['27', 0],
     ['30', options.maxS],
     !family.areSettingsReadOnly && ['31', 0],
     getLaserModeAccess(hardware) !== 'unreadable' && [
@@ -65,13 +76,14 @@ export function readSetting(hardware: Hardware, name: string): string {
   ) {
     return `$Laser/FullPower=${options.fullPowerS}`;
   }
+  const number = (family.areSettingsReadOnly && NUMBER_BY_PATH[name]) || name;
   const setting = listNumberedSettings(hardware).find(
-    ([candidate]) => candidate === name,
+    ([candidate]) => candidate === number,
   );
   if (!setting) {
     throw new GrblError(ERROR.unknownCommand);
   }
-  return formatSetting(setting);
+  return formatSetting([name, setting[1]]);
 }
 
 /** Laser mode is the only setting that a client may change: any other write is a defect of the app. */
