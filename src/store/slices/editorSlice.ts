@@ -7,6 +7,7 @@ import {
 import { z } from 'zod';
 import { designSchema, type Design } from '../../../schemas/design';
 import type { DesignObject } from '../../../schemas/designObject';
+import type { Failure } from '../../errors/AppError';
 import type { RootState } from '../types';
 
 export const MAX_UNDO_STEP_COUNT = 100;
@@ -22,6 +23,8 @@ interface EditorState extends z.infer<typeof editorStoredSchema> {
   redoStack: Design[];
   /** The `mergeKey` of the latest edit. A further edit with the same key extends that undo step. */
   mergeKey: string | null;
+  /** Why the latest edit was refused. */
+  failure: Failure | null;
 }
 
 const initialState: EditorState = {
@@ -31,6 +34,7 @@ const initialState: EditorState = {
   undoStack: [],
   redoStack: [],
   mergeKey: null,
+  failure: null,
 };
 
 /** `updatedAt` always increases, so that it identifies one revision of the draft. */
@@ -40,8 +44,35 @@ function applyRevision(state: EditorState, design: Design, timeMs: number) {
   const objectIds = new Set(design.objects.map(({ id }) => id));
   state.draft = { ...design, updatedAt };
   state.hasUnsavedEdits = true;
+  state.failure = null;
   if (!state.selectedIds.every(id => objectIds.has(id))) {
     state.selectedIds = state.selectedIds.filter(id => objectIds.has(id));
+  }
+}
+
+export function isBlankText(object: DesignObject): boolean {
+  return object.kind === 'text' && object.payload.text.trim() === '';
+}
+
+/** A blank text cannot be seen or tapped, so it exists only while it is selected. */
+function applySelection(state: EditorState, selectedIds: string[]) {
+  const { draft, undoStack } = original(state) ?? state;
+  state.selectedIds = selectedIds;
+  state.failure = null;
+  const objects = draft?.objects.filter(
+    object => !isBlankText(object) || selectedIds.includes(object.id),
+  );
+  if (!draft || !objects || objects.length === draft.objects.length) {
+    return;
+  }
+  state.draft = { ...draft, objects };
+  state.mergeKey = null;
+  const previous = undoStack.at(-1);
+  const wasOnlyAdded =
+    previous?.objects.length === objects.length &&
+    previous.objects.every((object, index) => object === objects[index]);
+  if (wasOnlyAdded) {
+    state.undoStack.pop();
   }
 }
 
@@ -114,12 +145,18 @@ const editorSlice = createSlice({
       state.hasUnsavedEdits = true;
     },
     setSelection(state, { payload: objectIds }: PayloadAction<string[]>) {
-      state.selectedIds = objectIds;
+      applySelection(state, objectIds);
     },
     toggleSelection(state, { payload: objectId }: PayloadAction<string>) {
-      state.selectedIds = state.selectedIds.includes(objectId)
-        ? state.selectedIds.filter(id => id !== objectId)
-        : [...state.selectedIds, objectId];
+      applySelection(
+        state,
+        state.selectedIds.includes(objectId)
+          ? state.selectedIds.filter(id => id !== objectId)
+          : [...state.selectedIds, objectId],
+      );
+    },
+    setEditFailure(state, { payload }: PayloadAction<Failure | null>) {
+      state.failure = payload;
     },
   },
 });
@@ -135,6 +172,7 @@ export const {
   markDraftUnsaved,
   setSelection,
   toggleSelection,
+  setEditFailure,
 } = editorSlice.actions;
 export const editorReducer = editorSlice.reducer;
 
@@ -146,6 +184,13 @@ export function selectDraft(state: RootState): Design | null {
 
 export function selectObjects(state: RootState): DesignObject[] {
   return state.editor.draft?.objects ?? NO_OBJECTS;
+}
+
+export function selectObjectById(
+  state: RootState,
+  objectId: string,
+): DesignObject | undefined {
+  return selectObjects(state).find(({ id }) => id === objectId);
 }
 
 /** True when replacing the draft would lose artwork. */
@@ -163,6 +208,10 @@ export const selectSelectedObjects = createSelector(
   (objects, selectedIds) =>
     objects.filter(({ id }) => selectedIds.includes(id)),
 );
+
+export function selectEditFailure(state: RootState): Failure | null {
+  return state.editor.failure;
+}
 
 export function selectCanUndo(state: RootState): boolean {
   return state.editor.undoStack.length > 0;

@@ -1,0 +1,22 @@
+import { memoizeByServices } from '../../services/memoizeByServices';
+import type { AppThunk } from '../types';
+
+const getEditQueue = memoizeByServices(() => ({ tail: Promise.resolve() }));
+
+/** Runs edits that wait for a font or a file in the order of their dispatch, each on the result of the last. */
+export function enqueueEdit(
+  edit: AppThunk<Promise<void>>,
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, services) => {
+    const queue = getEditQueue(services);
+    const result = queue.tail.then(() => dispatch(edit));
+    // The caller receives the rejection through `result`; the queue only needs to go on.
+    queue.tail = result.catch(() => {});
+    return result;
+  };
+}
+
+/** Resolves when every edit dispatched so far has been applied or refused. */
+export function waitForEdits(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, services) => getEditQueue(services).tail;
+}

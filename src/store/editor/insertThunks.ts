@@ -1,0 +1,158 @@
+import type { DesignObject, SHAPE_TYPES } from '../../../schemas/designObject';
+import type { DrawingStroke } from '../../../schemas/pathFile';
+import { ART_IDS_BY_CATEGORY } from '../../catalog/art';
+import { createArtObject } from '../../engine/design/artObject';
+import { createBoxFromBounds } from '../../engine/design/baseObject';
+import { createShapeObject } from '../../engine/design/shapeObject';
+import { parsePathFile } from '../../engine/drawing/pathFile';
+import {
+  getBoundsCenter,
+  getBoundsHeight,
+  getBoundsWidth,
+} from '../../engine/geometry/bounds';
+import type { Bounds } from '../../engine/geometry/types';
+import { getArtworkResolver } from '../../services/artworkResolver';
+import {
+  createCutLineObject,
+  createDrawingObject,
+} from '../../services/pathObjects';
+import {
+  selectObjectById,
+  selectSelectedObjects,
+  setSelection,
+} from '../slices/editorSlice';
+import type { AppThunk } from '../types';
+import { addObjects, updateDraft } from './draftThunks';
+import { enqueueEdit } from './editQueue';
+import { selectItem, selectPlacementArea, shrinkToArea } from './placement';
+
+export type ShapeType = (typeof SHAPE_TYPES)[number];
+
+/** A solid shape or a piece of art takes this share of the placement area's shorter side. */
+const MOTIF_SIZE_RATIO = 0.4;
+const BORDER_RATIO = 0.02;
+const CORNER_RADIUS_RATIO = 0.06;
+const FRAME_ART_IDS: readonly string[] = ART_IDS_BY_CATEGORY.frames;
+
+function getShorterSide(area: Bounds): number {
+  return Math.min(getBoundsWidth(area), getBoundsHeight(area));
+}
+
+function roundToTenth(value: number): number {
+  return Math.max(0.1, Math.round(value * 10) / 10);
+}
+
+export function calculateDefaultBorderMm(shorterSideMm: number): number {
+  return roundToTenth(BORDER_RATIO * shorterSideMm);
+}
+
+/** A border goes behind the other objects, which it surrounds. */
+function addBorderObject(object: DesignObject): AppThunk {
+  return dispatch => {
+    dispatch(
+      updateDraft(draft => ({ ...draft, objects: [object, ...draft.objects] })),
+    );
+    dispatch(setSelection([object.id]));
+  };
+}
+
+/** A solid shape lands small; a border or a ring lands round the placement area. */
+export function addShape(type: ShapeType, isBorder: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const area = selectPlacementArea(getState());
+    const center = getBoundsCenter(area);
+    const sideMm = getShorterSide(area);
+    if (type === 'line') {
+      const lengthMm = 2 * MOTIF_SIZE_RATIO * getBoundsWidth(area);
+      dispatch(addObjects([createShapeObject({ type }, center, lengthMm)]));
+      return;
+    }
+    if (!isBorder && type !== 'ring') {
+      const sizeMm = MOTIF_SIZE_RATIO * sideMm;
+      dispatch(addObjects([createShapeObject({ type }, center, sizeMm)]));
+      return;
+    }
+    const fields = { type, border_mm: calculateDefaultBorderMm(sideMm) };
+    const isRoundItem = selectItem(getState())?.shape === 'circle';
+    const isRectangle = type === 'rectangle';
+    const border = createShapeObject(
+      isRectangle
+        ? {
+            ...fields,
+            cornerRadius_mm: roundToTenth(CORNER_RADIUS_RATIO * sideMm),
+          }
+        : fields,
+      center,
+      // On a round item, the largest square is the inscribed one.
+      isRoundItem && isRectangle ? sideMm * Math.SQRT1_2 : sideMm,
+    );
+    const fillsArea = !isRoundItem && (isRectangle || type === 'ellipse');
+    dispatch(
+      addBorderObject(
+        fillsArea ? { ...border, ...createBoxFromBounds(area) } : border,
+      ),
+    );
+  };
+}
+
+export function addArt(artId: string): AppThunk {
+  return (dispatch, getState) => {
+    const area = selectPlacementArea(getState());
+    const center = getBoundsCenter(area);
+    if (FRAME_ART_IDS.includes(artId)) {
+      const frame = createArtObject(artId, center, getBoundsWidth(area));
+      dispatch(addBorderObject(shrinkToArea(frame, area)));
+    } else {
+      const sizeMm = MOTIF_SIZE_RATIO * getShorterSide(area);
+      dispatch(addObjects([createArtObject(artId, center, sizeMm)]));
+    }
+  };
+}
+
+export function addCutLine(offsetMm: number): AppThunk<Promise<void>> {
+  return enqueueEdit(async (dispatch, getState, services) => {
+    const objects = selectSelectedObjects(getState());
+    dispatch(
+      addBorderObject(await createCutLineObject(services, objects, offsetMm)),
+    );
+  });
+}
+
+/**
+ * Adds `stroke` to the drawing with the id `drawingId`, which the first stroke creates. The drawing
+ * must not have been moved since, because its strokes are in bed millimetres.
+ */
+export function addDrawingStroke(
+  drawingId: string,
+  stroke: DrawingStroke,
+): AppThunk<Promise<void>> {
+  return enqueueEdit(async (dispatch, getState, services) => {
+    const previous = selectObjectById(getState(), drawingId);
+    const file =
+      previous?.kind === 'path'
+        ? parsePathFile(
+            await services.files.readBytes(previous.payload.pointsUri),
+          )
+        : null;
+    const strokes = file?.type === 'drawing' ? file.strokes : [];
+    const drawing = await createDrawingObject(services, [...strokes, stroke]);
+    if (!drawing && !previous) {
+      return;
+    }
+    const replacements = drawing ? [{ ...drawing, id: drawingId }] : [];
+    // Fills the resolver's cache, so that the ink is ready when the live stroke disappears.
+    await getArtworkResolver(services).resolveDraftArtwork(
+      { objects: replacements },
+      { isDarkMaterial: false },
+    );
+    dispatch(
+      updateDraft(draft => ({
+        ...draft,
+        objects: [
+          ...draft.objects.filter(({ id }) => id !== drawingId),
+          ...replacements,
+        ],
+      })),
+    );
+  });
+}
