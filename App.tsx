@@ -1,45 +1,47 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ServicesContext } from './src/hooks/useServices';
+import { useStoreLoader } from './src/hooks/useStoreLoader';
+import { i18n } from './src/localization/i18n';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { RecoveryScreen } from './src/screens/RecoveryScreen';
+import { UnreadableDataScreen } from './src/screens/UnreadableDataScreen';
+import type { AppServices } from './src/services/AppServices';
+import { Colors } from './src/theme';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export function App({ services }: { services: AppServices }) {
+  const { store, hasFailed, retryLoad, skipUnreadableData } =
+    useStoreLoader(services);
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
-}
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <ServicesContext value={services}>
+            <StatusBar barStyle="dark-content" />
+            {hasFailed && (
+              <UnreadableDataScreen
+                onRetry={retryLoad}
+                onSkip={skipUnreadableData}
+              />
+            )}
+            {store && (
+              <Provider store={store}>
+                <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </Provider>
+            )}
+          </ServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
+  root: { flex: 1, backgroundColor: Colors.background },
 });
-
-export default App;

@@ -1,12 +1,14 @@
 /** Regenerates the art library's outlines, English names and search keywords. */
 import { icons } from '@phosphor-icons/core';
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import svgpath from 'svgpath';
 import { ART_IDS_BY_CATEGORY } from '../../src/catalog/art';
 import { toPathData } from '../../src/engine/geometry/pathData';
+import type { Area } from './drawing';
 import { FRAMES } from './frames';
 import { MASCOT_POSES } from './mascot';
+import { COASTER } from './showcase';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const PHOSPHOR_DIRECTORY = path.join(
@@ -18,9 +20,13 @@ const OWN_PIECES = { ...MASCOT_POSES, ...FRAMES };
 /** The filled weight of these icons is a knock-out in a tile, which hides the motif. */
 const LINE_ICON_IDS = new Set(['infinity', 'snowflake', 'waves']);
 
+function formatArea(area: Area): string {
+  return svgpath(toPathData(area)).rel().round(2).toString();
+}
+
 function readPathData(artId: string): string {
   if (artId in OWN_PIECES) {
-    return svgpath(toPathData(OWN_PIECES[artId])).rel().round(2).toString();
+    return formatArea(OWN_PIECES[artId]);
   }
   const fileName = LINE_ICON_IDS.has(artId)
     ? `bold/${artId}-bold.svg`
@@ -46,22 +52,21 @@ function describePiece(artId: string) {
   };
 }
 
-function writeJson(
-  filePath: string,
-  getValue: (artId: string) => unknown,
-): void {
-  const entries = Object.values(ART_IDS_BY_CATEGORY)
-    .flat()
-    .map(artId => [artId, getValue(artId)]);
+function writeJson(filePath: string, value: object): void {
   writeFileSync(
     path.join(PROJECT_DIRECTORY, filePath),
-    `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`,
+    `${JSON.stringify(value, null, 2)}\n`,
   );
 }
 
-writeJson('src/catalog/art/pathData.json', readPathData);
-writeJson('src/localization/locales/en/artPieces.json', describePiece);
-copyFileSync(
-  path.join(PHOSPHOR_DIRECTORY, 'LICENSE'),
-  path.join(PROJECT_DIRECTORY, 'src/assets/licenses/Phosphor.txt'),
+function mapArtIds(getValue: (artId: string) => unknown): object {
+  const artIds = Object.values(ART_IDS_BY_CATEGORY).flat();
+  return Object.fromEntries(artIds.map(artId => [artId, getValue(artId)]));
+}
+
+writeJson('src/catalog/art/pathData.json', mapArtIds(readPathData));
+writeJson('src/catalog/art/showcase.json', { coaster: formatArea(COASTER) });
+writeJson(
+  'src/localization/locales/en/artPieces.json',
+  mapArtIds(describePiece),
 );

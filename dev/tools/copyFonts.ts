@@ -1,5 +1,11 @@
-/** Copies the bundled fonts and their licences from the font packages into `src/assets`. */
-import { copyFileSync, mkdirSync } from 'node:fs';
+/** Copies the bundled fonts, and the licences of the fonts and icons, from their packages into `src/assets`. */
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { FONTS } from '../../src/catalog/fonts';
 import { FontFamily } from '../../src/theme';
@@ -11,6 +17,11 @@ const WEIGHTS: Record<string, number> = {
   Regular: 400,
   Medium: 500,
   Bold: 700,
+};
+
+const ICON_PACKAGES = {
+  Ionicons: '@react-native-vector-icons/ionicons',
+  Phosphor: '@phosphor-icons/core',
 };
 
 function copyFont(packageName: string, fileName: string): void {
@@ -35,3 +46,22 @@ mkdirSync(FONT_DIRECTORY, { recursive: true });
 mkdirSync(LICENSE_DIRECTORY, { recursive: true });
 FONTS.forEach(font => copyFont(font.id, font.fileName));
 Object.values(FontFamily).forEach(name => copyFont('dm-sans', `${name}.ttf`));
+for (const [name, packageName] of Object.entries(ICON_PACKAGES)) {
+  copyFileSync(
+    path.join(PROJECT_DIRECTORY, 'node_modules', packageName, 'LICENSE'),
+    path.join(LICENSE_DIRECTORY, `${name}.txt`),
+  );
+}
+
+// The About screen shows the texts, and Metro can import only JSON.
+const licenseEntries = readdirSync(LICENSE_DIRECTORY).map(fileName => [
+  path.parse(fileName).name,
+  readFileSync(path.join(LICENSE_DIRECTORY, fileName), 'utf8').replaceAll(
+    '\r',
+    '',
+  ),
+]);
+writeFileSync(
+  `${LICENSE_DIRECTORY}.json`,
+  `${JSON.stringify(Object.fromEntries(licenseEntries), null, 2)}\n`,
+);

@@ -7,6 +7,8 @@ import {
   materialsStoredSchema,
 } from './slices/materialsSlice';
 import { previewReducer, previewStoredSchema } from './slices/previewSlice';
+import { batchReducer, batchStoredSchema } from './slices/batchSlice';
+import { testGridReducer, testGridStoredSchema } from './slices/testGridSlice';
 import { settingsReducer, settingsStoredSchema } from './slices/settingsSlice';
 
 export const reducers = {
@@ -14,6 +16,8 @@ export const reducers = {
   editor: editorReducer,
   materials: materialsReducer,
   preview: previewReducer,
+  batch: batchReducer,
+  testGrid: testGridReducer,
   settings: settingsReducer,
 };
 
@@ -25,5 +29,7 @@ export const storedSchemas: Partial<Record<keyof RootState, z.ZodObject>> = {
   editor: editorStoredSchema,
   materials: materialsStoredSchema,
   preview: previewStoredSchema,
+  batch: batchStoredSchema,
+  testGrid: testGridStoredSchema,
   settings: settingsStoredSchema,
 };

@@ -1,0 +1,17 @@
+import { AppRegistry, TextInput } from 'react-native';
+import { App } from '../../App';
+import { createPreviewServices } from './createPreviewServices';
+
+// bottom-sheet calls this when an input loses focus; react-native-web has only the older name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+const services = createPreviewServices(window.previewOptions);
+
+AppRegistry.registerComponent('Emberfly', () => () => (
+  <App services={services} />
+));
+AppRegistry.runApplication('Emberfly', {
+  rootTag: document.getElementById('root'),
+});

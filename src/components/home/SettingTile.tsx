@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Colors, Spacing } from '../../theme';
+import { AppText, Card } from '../ui';
+
+interface SettingTileProps {
+  label: string;
+  value: string;
+  picture: ReactNode;
+  onPress(): void;
+}
+
+export function SettingTile({
+  label,
+  value,
+  picture,
+  onPress,
+}: SettingTileProps) {
+  return (
+    <Card
+      accessibilityLabel={`${label}: ${value}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      {picture}
+      <View style={styles.texts}>
+        <AppText variant="label" color={Colors.textSecondary}>
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {value}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: 160,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: Spacing.md,
+  },
+  texts: { flex: 1 },
+});

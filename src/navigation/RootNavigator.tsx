@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StorageFailureDialog } from '../components/app/StorageFailureDialog';
+import type { RootStackParamList } from '../hooks/routes';
+import { useAppStore } from '../hooks/store';
+import { AboutScreen } from '../screens/AboutScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { SafetyScreen } from '../screens/SafetyScreen';
+import { selectLaserProfile } from '../store/slices/laserProfileSlice';
+import type { RootState } from '../store/types';
+import { Colors } from '../theme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: Colors.background },
+};
+
+function selectFirstRoute(state: RootState) {
+  if (!state.settings.hasAcceptedSafetyNotice) {
+    return { name: 'Safety' };
+  }
+  return selectLaserProfile(state)
+    ? { name: 'Home' }
+    : { name: 'LaserSetup', params: { isFirstRun: true } };
+}
+
+/** No route is a native modal, which would cover the bottom sheets. */
+export function RootNavigator() {
+  const store = useAppStore();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+      initialState={{ routes: [selectFirstRoute(store.getState())] }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="Safety" component={SafetyScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </Stack.Navigator>
+        <StorageFailureDialog />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LASER_MODEL_SPECS } from '../catalog/laserModels';
+import { HeroBanner } from '../components/home/HeroBanner';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { ResumeCard } from '../components/home/ResumeCard';
+import { SettingTile } from '../components/home/SettingTile';
+import { useDraftReplacement } from '../components/home/useDraftReplacement';
+import { MaterialSheet } from '../components/materials/MaterialSheet';
+import { MaterialSwatch } from '../components/piece/MaterialSwatch';
+import { Card, IconTile, ListRow, Row, Screen } from '../components/ui';
+import type { ScreenProps } from '../hooks/routes';
+import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { startNewDesign } from '../store/editor/draftThunks';
+import { selectDraft } from '../store/slices/editorSlice';
+import { selectLaserProfile } from '../store/slices/laserProfileSlice';
+import { selectCurrentMaterial } from '../store/slices/materialsSlice';
+import { MaxWidth, Spacing } from '../theme';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector(selectLaserProfile);
+  const material = useAppSelector(selectCurrentMaterial);
+  // Home stays mounted under the editor, where each edit would otherwise redraw its thumbnail.
+  const isFocused = useIsFocused();
+  const draft = useAppSelector(state =>
+    isFocused ? selectDraft(state) : null,
+  );
+  const { requestReplacement, replacementDialog } = useDraftReplacement();
+  const [isMaterialSheetOpen, setIsMaterialSheetOpen] = useState(false);
+
+  function openNewDesign() {
+    dispatch(startNewDesign());
+    navigation.navigate('Editor');
+  }
+
+  return (
+    <Screen header={<HomeHeader />} maxWidth={MaxWidth.readable}>
+      <HeroBanner onNewDesign={() => requestReplacement(openNewDesign)} />
+      {draft && draft.objects.length > 0 && (
+        <ResumeCard
+          title={t('home.continueEditing')}
+          subtitle={draft.name}
+          design={draft}
+          onPress={() => navigation.navigate('Editor')}
+        />
+      )}
+      {profile && material && (
+        <Row gap={Spacing.md} align="stretch" shouldWrap>
+          <SettingTile
+            label={t('home.laser')}
+            value={LASER_MODEL_SPECS[profile.model].name}
+            picture={<IconTile name="flash-outline" />}
+            onPress={() => navigation.navigate('LaserSetup')}
+          />
+          <SettingTile
+            label={t('home.material')}
+            value={material.name}
+            picture={
+              <MaterialSwatch
+                baseMaterialId={material.baseMaterialId}
+                dark={material.dark}
+                size={42}
+                shape="rounded"
+              />
+            }
+            onPress={() => setIsMaterialSheetOpen(true)}
+          />
+        </Row>
+      )}
+      <Card style={styles.compactCard}>
+        <ListRow
+          icon="grid-outline"
+          title={t('home.testTitle')}
+          subtitle={t('home.testMessage')}
+          onPress={() => navigation.navigate('MaterialTest')}
+        />
+      </Card>
+      <MaterialSheet
+        isOpen={isMaterialSheetOpen}
+        selectedId={material?.id ?? null}
+        onSelect={() => setIsMaterialSheetOpen(false)}
+        onClose={() => setIsMaterialSheetOpen(false)}
+      />
+      {replacementDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactCard: { padding: Spacing.md },
+});
