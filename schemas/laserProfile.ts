@@ -29,6 +29,16 @@ export const MAX_S_RANGE = { min: 1, max: 100000, isInteger: true };
 export const PORT_RANGE = { min: 1, max: 65535, isInteger: true };
 export const SCAN_OFFSET_RANGE_MM = { min: -2, max: 2 };
 
+const PRIVATE_IPV4_PATTERN =
+  /^(10|127|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\./;
+const LOCAL_NAME_PATTERN = /^[a-z][a-z0-9-]*(\.(local|lan|home\.arpa))?$/i;
+
+/** The laser is reached without encryption, so its address must be on the local network. */
+export const laserHostSchema = z.union([
+  z.ipv4().regex(PRIVATE_IPV4_PATTERN),
+  z.string().regex(LOCAL_NAME_PATTERN),
+]);
+
 /** The Wi-Fi password is not a field: it lives in the keychain, under the profile's `id`. */
 export const laserProfileSchema = z.object({
   id: idSchema,
@@ -38,7 +48,7 @@ export const laserProfileSchema = z.object({
   bedH_mm: createRangeSchema(BED_SIZE_RANGE_MM),
   maxS: createRangeSchema(MAX_S_RANGE),
   ssid: z.string().max(32),
-  host: z.string().min(1),
+  host: laserHostSchema,
   /** HTTP port. */
   port: createRangeSchema(PORT_RANGE),
   tcpPort: createRangeSchema(PORT_RANGE),

@@ -9,6 +9,12 @@ import {
 import { previewReducer, previewStoredSchema } from './slices/previewSlice';
 import { batchReducer, batchStoredSchema } from './slices/batchSlice';
 import { testGridReducer, testGridStoredSchema } from './slices/testGridSlice';
+import {
+  laserProfileReducer,
+  laserProfileStoredSchema,
+} from './slices/laserProfileSlice';
+import { laserReducer, laserStoredSchema } from './slices/laserSlice';
+import { burnReducer, burnStoredSchema } from './slices/burnSlice';
 import { settingsReducer, settingsStoredSchema } from './slices/settingsSlice';
 
 export const reducers = {
@@ -18,6 +24,9 @@ export const reducers = {
   preview: previewReducer,
   batch: batchReducer,
   testGrid: testGridReducer,
+  laserProfile: laserProfileReducer,
+  laser: laserReducer,
+  burn: burnReducer,
   settings: settingsReducer,
 };
 
@@ -31,5 +40,8 @@ export const storedSchemas: Partial<Record<keyof RootState, z.ZodObject>> = {
   preview: previewStoredSchema,
   batch: batchStoredSchema,
   testGrid: testGridStoredSchema,
+  laserProfile: laserProfileStoredSchema,
+  laser: laserStoredSchema,
+  burn: burnStoredSchema,
   settings: settingsStoredSchema,
 };

@@ -1,6 +1,9 @@
+import { startLaser } from './laser/startLaser';
 import type { AppThunk } from './types';
 
 /** Starts the background work, once the stored state is loaded. */
 export function startApp(): AppThunk {
-  return _dispatch => {};
+  return dispatch => {
+    dispatch(startLaser());
+  };
 }

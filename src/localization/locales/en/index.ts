@@ -10,6 +10,7 @@ import home from './home.json';
 import laser from './laser.json';
 import materials from './materials.json';
 import photo from './photo.json';
+import reminder from './reminder.json';
 import svgImport from './svgImport.json';
 import accountErrors from './errors/account.json';
 import artworkErrors from './errors/artwork.json';
@@ -32,6 +33,7 @@ export const en = {
   laser,
   materials,
   photo,
+  reminder,
   svgImport,
   /** Keyed by `AppError.code`. */
   errors: {
