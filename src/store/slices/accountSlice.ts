@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { DAY_MS, type Entitlement } from '../../../schemas/entitlement';
 import {
@@ -51,8 +55,18 @@ const accountSlice = createSlice({
         cache: createEntitlementCache(payload.entitlement, payload.clockMs),
       };
     },
-    expireSession(state) {
-      state.isSessionExpired = state.user !== null;
+    expireSession(state, { payload: userId }: PayloadAction<string>) {
+      if (userId === state.user?.id && !state.isSessionExpired) {
+        state.isSessionExpired = true;
+        state.requestedScreen = 'SignIn';
+      }
+    },
+    /** The backend's refusal overrides the cache. The Paywall then reads the whole entitlement. */
+    refuseProAccess(state, { payload: userId }: PayloadAction<string>) {
+      if (userId === state.user?.id && state.cache) {
+        state.cache.entitlement.status = 'none';
+        state.requestedScreen = 'Paywall';
+      }
     },
     endSession() {
       return initialState;
@@ -85,12 +99,16 @@ const accountSlice = createSlice({
 export const {
   startSession,
   expireSession,
+  refuseProAccess,
   endSession,
   cacheEntitlement,
   recordClock,
   setRequestedScreen,
 } = accountSlice.actions;
 export const accountReducer = accountSlice.reducer;
+
+/** The account with this user id was deleted, so its data must leave the device. */
+export const forgetAccount = createAction<string>('account/forgetAccount');
 
 /** The owner of the data on screen; stays set while the session is expired. */
 export const selectUser = (state: RootState) => state.account.user;
