@@ -1,5 +1,5 @@
 /** Regenerates the art library's outlines, English names and search keywords. */
-import { icons } from '@phosphor-icons/core';
+import { icons, type IconEntry } from '@phosphor-icons/core';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import svgpath from 'svgpath';
@@ -41,7 +41,7 @@ function readPathData(artId: string): string {
 function describePiece(artId: string) {
   const words = artId.replace('-simple', '').replaceAll('-', ' ');
   const tags =
-    icons.find(icon => icon.name === artId)?.tags ??
+    (icons as readonly IconEntry[]).find(icon => icon.name === artId)?.tags ??
     (artId in MASCOT_POSES ? ['firefly'] : ['border']);
   return {
     name:

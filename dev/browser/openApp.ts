@@ -38,6 +38,8 @@ export interface AppSession {
   simulator: LaserSimulator;
   /** The uncaught errors of the page. */
   pageErrors: Error[];
+  /** What the page logged as an error, failed connections aside. */
+  consoleErrors: string[];
   /** Taps the visible control with this exact accessible name. */
   tap(
     name: string | RegExp,
@@ -121,6 +123,15 @@ export async function openApp(
   const page = await context.newPage();
   const pageErrors: Error[] = [];
   page.on('pageerror', error => pageErrors.push(error));
+  const consoleErrors: string[] = [];
+  page.on('console', message => {
+    if (
+      message.type() === 'error' &&
+      !/^(Failed to load resource|WebSocket connection)/.test(message.text())
+    ) {
+      consoleErrors.push(message.text());
+    }
+  });
 
   async function loadPage(): Promise<void> {
     await page.goto(previewUrl);
@@ -135,6 +146,7 @@ export async function openApp(
     page,
     simulator,
     pageErrors,
+    consoleErrors,
     // A sheet or a dialog comes last in the document, above a control of the same name.
     tap: (name, role = 'button') =>
       page.getByRole(role, { name, exact: true }).last().tap(),

@@ -70,9 +70,6 @@ async function runScene(
           viewport,
           pixelRatio: options.pixelRatio,
         });
-        session.page.on('pageerror', error =>
-          console.error(`Page error: scene=${id}`, error.message),
-        );
         sessions.push(session);
         return session;
       },
@@ -85,6 +82,13 @@ async function runScene(
       await capture('failure');
     }
   } finally {
+    const errorTexts = sessions.flatMap(session => [
+      ...session.pageErrors.map(String),
+      ...session.consoleErrors,
+    ]);
+    new Set(errorTexts).forEach(text =>
+      console.error(`Page error: scene=${id}`, text.slice(0, 600)),
+    );
     await Promise.all(sessions.map(session => session.close()));
   }
 }

@@ -2,7 +2,12 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  useRef,
+  useState,
+  type ComponentPropsWithRef,
+  type ReactNode,
+} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -27,7 +32,9 @@ export interface FieldFrameProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** A bottom sheet follows the keyboard only for its own input component. */
-export function SheetAwareInput(props: ComponentProps<typeof TextInput>) {
+export function SheetAwareInput(
+  props: ComponentPropsWithRef<typeof TextInput>,
+) {
   const Input = useBottomSheetInternal(true)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
