@@ -10,6 +10,11 @@ import type { RootStackParamList } from '../hooks/routes';
 import { useAppStore } from '../hooks/store';
 import { AboutScreen } from '../screens/AboutScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { MaterialsScreen } from '../screens/MaterialsScreen';
+import { MaterialFormScreen } from '../screens/MaterialFormScreen';
+import { MaterialTestScreen } from '../screens/MaterialTestScreen';
+import { GridResultScreen } from '../screens/GridResultScreen';
+import { NameBatchScreen } from '../screens/NameBatchScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import { selectLaserProfile } from '../store/slices/laserProfileSlice';
 import type { RootState } from '../store/types';
@@ -46,6 +51,11 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Safety" component={SafetyScreen} />
+          <Stack.Screen name="Materials" component={MaterialsScreen} />
+          <Stack.Screen name="MaterialForm" component={MaterialFormScreen} />
+          <Stack.Screen name="MaterialTest" component={MaterialTestScreen} />
+          <Stack.Screen name="GridResult" component={GridResultScreen} />
+          <Stack.Screen name="NameBatch" component={NameBatchScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
         <StorageFailureDialog />

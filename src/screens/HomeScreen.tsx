@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LASER_MODEL_SPECS } from '../catalog/laserModels';
 import { HeroBanner } from '../components/home/HeroBanner';
 import { HomeHeader } from '../components/home/HomeHeader';
-import { ResumeCard } from '../components/home/ResumeCard';
 import { SettingTile } from '../components/home/SettingTile';
+import { UnfinishedWork } from '../components/home/UnfinishedWork';
 import { useDraftReplacement } from '../components/home/useDraftReplacement';
 import { MaterialSheet } from '../components/materials/MaterialSheet';
 import { MaterialSwatch } from '../components/piece/MaterialSwatch';
@@ -14,7 +13,6 @@ import { Card, IconTile, ListRow, Row, Screen } from '../components/ui';
 import type { ScreenProps } from '../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { startNewDesign } from '../store/editor/draftThunks';
-import { selectDraft } from '../store/slices/editorSlice';
 import { selectLaserProfile } from '../store/slices/laserProfileSlice';
 import { selectCurrentMaterial } from '../store/slices/materialsSlice';
 import { MaxWidth, Spacing } from '../theme';
@@ -40,14 +38,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <Screen header={<HomeHeader />} maxWidth={MaxWidth.readable}>
       <HeroBanner onNewDesign={() => requestReplacement(openNewDesign)} />
-      {draft && draft.objects.length > 0 && (
-        <ResumeCard
-          title={t('home.continueEditing')}
-          subtitle={draft.name}
-          design={draft}
-          onPress={() => navigation.navigate('Editor')}
-        />
-      )}
+      <UnfinishedWork />
       {profile && material && (
         <Row gap={Spacing.md} align="stretch" shouldWrap>
           <SettingTile

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { MaterialPreset } from '../../../schemas/material';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   selectMaterials,
   setCurrentMaterial,
 } from '../../store/slices/materialsSlice';
-import { Colors, Radius, Spacing } from '../../theme';
-import { MaterialSwatch } from '../piece/MaterialSwatch';
-import { AppText, Button, Notice, Row, Sheet, Touchable } from '../ui';
+import { Colors } from '../../theme';
+import { AppText, Button, Notice, Sheet } from '../ui';
+import { HazardNotice } from './HazardNotice';
+import { MaterialGrid } from './MaterialGrid';
 
 interface MaterialSheetProps {
   isOpen: boolean;
@@ -33,43 +32,29 @@ export function MaterialSheet({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const presets = useAppSelector(selectMaterials);
-  const { isNarrow } = useWindowLayout();
+  const selectedPreset = presets.find(({ id }) => id === selectedId);
+
+  function selectPreset(preset: MaterialPreset) {
+    dispatch(setCurrentMaterial(preset.id));
+    onSelect(preset);
+  }
+
+  function openMaterialList() {
+    onClose();
+    navigation.navigate('Materials');
+  }
 
   return (
     <Sheet isOpen={isOpen} title={t('materials.title')} onClose={onClose}>
       {message && <Notice tone="warning" message={message} />}
-      <Row role="radiogroup" shouldWrap gap={0} align="stretch">
-        {presets.map(preset => (
-          <View
-            key={preset.id}
-            style={isNarrow ? styles.wideCell : styles.cell}
-          >
-            <Touchable
-              role="radio"
-              aria-label={preset.name}
-              aria-checked={preset.id === selectedId}
-              onPress={() => {
-                dispatch(setCurrentMaterial(preset.id));
-                onSelect(preset);
-              }}
-              style={[
-                styles.option,
-                preset.id === selectedId && styles.selectedOption,
-              ]}
-            >
-              <MaterialSwatch
-                baseMaterialId={preset.baseMaterialId}
-                dark={preset.dark}
-                size={58}
-                shape="rounded"
-              />
-              <AppText variant="label" align="center" numberOfLines={3}>
-                {preset.name}
-              </AppText>
-            </Touchable>
-          </View>
-        ))}
-      </Row>
+      <MaterialGrid
+        presets={presets}
+        selectedId={selectedId}
+        onSelect={selectPreset}
+      />
+      {selectedPreset && (
+        <HazardNotice baseMaterialId={selectedPreset.baseMaterialId} />
+      )}
       <AppText variant="caption" color={Colors.textSecondary} align="center">
         {t('materials.recommended', { power: presets[0]?.laserPower_w })}
       </AppText>
@@ -78,30 +63,8 @@ export function MaterialSheet({
         size="small"
         icon="options-outline"
         label={t('materials.manage')}
-        onPress={() => {
-          onClose();
-          navigation.navigate('Materials');
-        }}
+        onPress={openMaterialList}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { width: '25%' },
-  wideCell: { width: '33.3%' },
-  option: {
-    flex: 1,
-    alignItems: 'center',
-    gap: Spacing.xs,
-    paddingVertical: Spacing.sm,
-    paddingHorizontal: 2,
-    borderRadius: Radius.field,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-  },
-  selectedOption: {
-    borderColor: Colors.primary,
-    backgroundColor: Colors.primaryTint,
-  },
-});

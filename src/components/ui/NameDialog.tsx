@@ -1,8 +1,6 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { MAX_NAME_LENGTH, nameSchema } from '../../../schemas/material';
 import { Dialog } from './Dialog';
 import { TextField } from './TextField';
+import { useNameField } from './useNameField';
 
 interface NameDialogProps {
   title: string;
@@ -13,7 +11,7 @@ interface NameDialogProps {
   onClose(): void;
 }
 
-/** Asks for a design's or a material's name. It is open while it is mounted. */
+/** Asks for a name. It is open while it is mounted. */
 export function NameDialog({
   title,
   initialName,
@@ -21,38 +19,20 @@ export function NameDialog({
   onSubmit,
   onClose,
 }: NameDialogProps) {
-  const { t } = useTranslation();
-  const [name, setName] = useState(initialName);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const parsedName = nameSchema.safeParse(name);
-
-  function submitName() {
-    setHasSubmitted(true);
-    if (parsedName.success) {
-      onSubmit(parsedName.data);
-    }
-  }
-
+  const { fieldProps, submitName } = useNameField(initialName);
+  const submitDialog = () => submitName(onSubmit);
   return (
     <Dialog
       isOpen
       title={title}
-      actions={[{ label: submitLabel, onPress: submitName }]}
+      actions={[{ label: submitLabel, onPress: submitDialog }]}
       onClose={onClose}
     >
       <TextField
-        label={t('common.name')}
-        value={name}
-        error={
-          hasSubmitted && !parsedName.success
-            ? t('common.nameLength', { max: MAX_NAME_LENGTH })
-            : undefined
-        }
+        {...fieldProps}
         autoFocus
         selectTextOnFocus
-        returnKeyType="done"
-        onChangeText={setName}
-        onSubmitEditing={submitName}
+        onSubmitEditing={submitDialog}
       />
     </Dialog>
   );

@@ -28,3 +28,4 @@ export { TextField } from './TextField';
 export { Toggle } from './Toggle';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useNameField } from './useNameField';

@@ -5,6 +5,7 @@ import { listInkPaths } from '../artwork/layers';
 import { getObjectMatrix } from '../artwork/objectMatrix';
 import type { ArtworkResolver } from '../artwork/resolver';
 import { getBoxCenter } from '../design/baseObject';
+import { getItemBounds } from '../design/itemBounds';
 import { updateTextObject } from '../design/textObject';
 import { scaleObjects, translateObjects } from '../design/transformObjects';
 import {
@@ -50,15 +51,9 @@ function getAnchor(object: TextObject): Point {
 function createItemRing(item: FitTarget): Coordinates {
   const inset = item.margin_mm - TOLERANCE_MM;
   const { x, y } = getBoxCenter(item);
-  const itemBounds = {
-    minX: item.x_mm,
-    minY: item.y_mm,
-    maxX: item.x_mm + item.w_mm,
-    maxY: item.y_mm + item.h_mm,
-  };
   return item.shape === 'circle'
     ? createEllipseRing(x, y, item.w_mm / 2 - inset, item.h_mm / 2 - inset)
-    : getBoundsRing(expandBounds(itemBounds, -inset));
+    : getBoundsRing(expandBounds(getItemBounds(item), -inset));
 }
 
 async function resolveInkPaths(

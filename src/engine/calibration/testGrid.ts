@@ -8,6 +8,8 @@ import {
 import type { ArtworkResolver } from '../artwork/resolver';
 import { createShapeObject } from '../design/shapeObject';
 import { createTextObject } from '../design/textObject';
+import { getFeedLimit } from '../toolpath/burnSettings';
+import type { Machine } from '../toolpath/jobTypes';
 
 export const GRID_SIZE_RANGE = { min: 3, max: 10, isInteger: true };
 const CELL_SIZE_MM = 5;
@@ -130,5 +132,30 @@ export async function createTestGrid(
   return {
     objects: [...cells, ...labels],
     fitTarget: createGridItem(spec.size),
+  };
+}
+
+export interface GridFaults {
+  size: 'overBed' | null;
+  power: RangeFault | null;
+  speed: RangeFault | 'overLimit' | null;
+}
+
+export function findGridFaults(spec: GridSpec, machine: Machine): GridFaults {
+  const { w_mm, h_mm } = createGridItem(spec.size);
+  return {
+    size:
+      w_mm > machine.bedWidthMm || h_mm > machine.bedHeightMm
+        ? 'overBed'
+        : null,
+    power: findRangeFault(spec.minPowerPct, spec.maxPowerPct, spec.size),
+    speed:
+      spec.maxSpeedMmPerMin > getFeedLimit(machine)
+        ? 'overLimit'
+        : findRangeFault(
+            spec.minSpeedMmPerMin,
+            spec.maxSpeedMmPerMin,
+            spec.size,
+          ),
   };
 }

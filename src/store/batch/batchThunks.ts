@@ -19,7 +19,7 @@ type BatchSource = Pick<NameBatch, 'template' | 'objectId'>;
 export function isBatchOf(
   batch: NameBatch | null,
   { template, objectId }: BatchSource,
-): batch is NameBatch {
+): boolean {
   return batch?.template.id === template.id && batch.objectId === objectId;
 }
 
@@ -62,7 +62,9 @@ export function saveBatch(
     const previousBatch = selectBatch(getState());
     const entries = mergeEntries(
       names,
-      isBatchOf(previousBatch, source) ? previousBatch.entries : [],
+      previousBatch && isBatchOf(previousBatch, source)
+        ? previousBatch.entries
+        : [],
     );
     dispatch(
       setBatch({
@@ -86,24 +88,28 @@ export function updateBatchTemplate(
   };
 }
 
+export function createBatchPiece(
+  source: BatchSource,
+  name: string,
+): AppThunk<Promise<Design>> {
+  return (_dispatch, getState, services) => {
+    const { bedWidthMm, bedHeightMm } = selectMachine(getState());
+    const bed = { minX: 0, minY: 0, maxX: bedWidthMm, maxY: bedHeightMm };
+    return createNamePiece(getArtworkResolver(services), source, name, bed);
+  };
+}
+
 export function createBatchSubject(
-  entry: Pick<BatchEntry, 'id' | 'name'>,
+  entry: BatchEntry,
 ): AppThunk<Promise<BurnSubject>> {
-  return async (_dispatch, getState, services) => {
+  return async (dispatch, getState) => {
     const batch = selectBatch(getState());
     if (!batch) {
       throw new Error(
         `createBatchSubject requires a batch: entryId=${entry.id}`,
       );
     }
-    const { bedWidthMm, bedHeightMm } = selectMachine(getState());
-    const bed = { minX: 0, minY: 0, maxX: bedWidthMm, maxY: bedHeightMm };
-    const design = await createNamePiece(
-      getArtworkResolver(services),
-      batch,
-      entry.name,
-      bed,
-    );
+    const design = await dispatch(createBatchPiece(batch, entry.name));
     return { design, source: 'batch', sourceKey: entry.id };
   };
 }
