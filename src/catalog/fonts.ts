@@ -120,4 +120,12 @@ export const FONTS: readonly FontEntry[] = [
   },
 ];
 
+/** Too thin to offer for small engraving, but the nearest to the plain text of most imported files. */
+export const REGULAR_SANS_FONT: FontEntry = {
+  id: 'dm-sans-regular',
+  family: 'DM Sans',
+  category: 'sans',
+  fileName: 'DMSans-Regular.ttf',
+};
+
 export const DEFAULT_FONT_ID = 'great-vibes';

@@ -9,6 +9,7 @@ import {
   resolveImageLayer,
 } from '../image/resolveImageLayer';
 import { createShapeOutline } from '../shapes/shapeOutline';
+import { createSvgLoader, type SvgLoader } from '../svg/svgLoader';
 import { createTimeSlicer, throwIfAborted } from '../task';
 import { createFontLoader, type FontLoader } from '../text/fontLoader';
 import { layOutText } from '../text/layOutText';
@@ -51,6 +52,7 @@ export interface ArtworkResolver {
     payload: Pick<TextObject['payload'], 'text' | 'fontId'>,
   ): Promise<string[]>;
   loadFont: FontLoader;
+  loadSvg: SvgLoader;
 }
 
 const OBJECT_CACHE_CAPACITY = 256;
@@ -77,6 +79,7 @@ export function createArtworkResolver(
   loaders: ArtworkLoaders,
 ): ArtworkResolver {
   const loadFont = createFontLoader(loaders);
+  const loadSvg = createSvgLoader(readFile, loadFont);
   const loadLayers = createAsyncCache<ArtworkLayer[]>(OBJECT_CACHE_CAPACITY);
   const loadPathOutline = createAsyncCache<Outline>(FILE_CACHE_CAPACITY);
 
@@ -119,8 +122,10 @@ export function createArtworkResolver(
           ),
         );
       }
-      case 'svg':
-        throw new AppError('svgUnreadable');
+      case 'svg': {
+        const { layers, bounds } = await loadSvg(object.payload);
+        return stretchLayersToBox(layers, object, bounds);
+      }
     }
   }
 
@@ -184,5 +189,6 @@ export function createArtworkResolver(
     findMissingCharacters: async ({ fontId, text }) =>
       findMissingCharacters((await loadFont(fontId)).face, text),
     loadFont,
+    loadSvg,
   };
 }

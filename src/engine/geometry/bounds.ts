@@ -69,3 +69,19 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
     second.minY <= first.maxY
   );
 }
+
+/** Returns null when the two do not touch. */
+export function calculateOverlap(first: Bounds, second: Bounds): Bounds | null {
+  return intersectsBounds(first, second)
+    ? {
+        minX: Math.max(first.minX, second.minX),
+        minY: Math.max(first.minY, second.minY),
+        maxX: Math.min(first.maxX, second.maxX),
+        maxY: Math.min(first.maxY, second.maxY),
+      }
+    : null;
+}
+
+export function getLongerSide(bounds: Bounds): number {
+  return Math.max(getBoundsWidth(bounds), getBoundsHeight(bounds));
+}

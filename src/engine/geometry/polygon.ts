@@ -79,11 +79,34 @@ export function toClosedPolylines(rings: Coordinates[]): Polyline[] {
   return rings.map(coordinates => ({ coordinates, isClosed: true }));
 }
 
+function isCollinear(coordinates: Coordinates): boolean {
+  const [originX, originY] = coordinates;
+  let directionX = 0;
+  let directionY = 0;
+  for (let index = 2; index < coordinates.length; index += 2) {
+    const deltaX = coordinates[index] - originX;
+    const deltaY = coordinates[index + 1] - originY;
+    if (directionX === 0 && directionY === 0) {
+      directionX = deltaX;
+      directionY = deltaY;
+    } else if (Math.abs(directionX * deltaY - directionY * deltaX) > 1e-10) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export function countVertices(paths: Coordinates[]): number {
+  return paths.reduce((sum, coordinates) => sum + coordinates.length / 2, 0);
+}
+
+export function listCoordinates(polylines: Polyline[]): Coordinates[] {
+  return polylines.map(polyline => polyline.coordinates);
+}
+
 /** Closes each polyline, as a fill does, and drops those that enclose no area. */
 export function toRings(polylines: Polyline[]): Coordinates[] {
-  return polylines
-    .map(polyline => polyline.coordinates)
-    .filter(coordinates => coordinates.length >= 6);
+  return listCoordinates(polylines).filter(ring => !isCollinear(ring));
 }
 
 /** Reverses all of `rings` when their total area is negative, so that overlapping shapes add up. */

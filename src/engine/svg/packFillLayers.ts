@@ -1,0 +1,49 @@
+import type { FillLayer } from '../artwork/types';
+import { createBoundsGrid } from '../geometry/boundsGrid';
+import type { Bounds } from '../geometry/types';
+import type { SvgPaint } from './types';
+
+export type Area = Pick<SvgPaint, 'rings' | 'bounds' | 'isOriented'>;
+
+const GRID_SIDE_CELL_COUNT = 64;
+/** One bit of a cell's mask for each. */
+const LAYERS_PER_SET = 31;
+
+/**
+ * Puts `areas` in few layers without a union. Rings of opposite direction would cancel where they
+ * overlap, so an area that is not oriented shares a layer only with areas that it cannot touch.
+ */
+export function packFillLayers(areas: Area[], extent: Bounds): FillLayer[] {
+  const grid = createBoundsGrid(extent, GRID_SIDE_CELL_COUNT);
+  const usedLayerMasks = new Int32Array(grid.cellCount);
+  const areasByLayer: Area[][] = [[]];
+  let firstLayerIndex = areasByLayer.length;
+
+  function claimLayerIndex(bounds: Bounds): number {
+    const cells = grid.listCells(bounds);
+    const usedMask = cells.reduce(
+      (mask, cell) => mask | usedLayerMasks[cell],
+      0,
+    );
+    const lowestFreeBit = ~usedMask & (usedMask + 1);
+    let bitIndex = 31 - Math.clz32(lowestFreeBit);
+    if (bitIndex === LAYERS_PER_SET) {
+      usedLayerMasks.fill(0);
+      firstLayerIndex += LAYERS_PER_SET;
+      bitIndex = 0;
+    }
+    for (const cell of cells) {
+      usedLayerMasks[cell] |= 1 << bitIndex;
+    }
+    return firstLayerIndex + bitIndex;
+  }
+
+  for (const area of areas) {
+    const layerIndex = area.isOriented ? 0 : claimLayerIndex(area.bounds);
+    (areasByLayer[layerIndex] ??= []).push(area);
+  }
+  return areasByLayer
+    .map(layerAreas => layerAreas.flatMap(area => area.rings))
+    .filter(rings => rings.length > 0)
+    .map(rings => ({ kind: 'fill', rings }));
+}
