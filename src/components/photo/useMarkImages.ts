@@ -12,6 +12,7 @@ import type { PixelSize } from '../../engine/image/types';
 import { hasErrorCode } from '../../errors/AppError';
 import { useServices } from '../../hooks/useServices';
 import type { DisplayImage } from '../../services/mediaServices';
+import { useReleasedImages } from './useReleasedImages';
 
 /** Longer than the gap between two steps of a slider, so that a drag draws only proxies. */
 const BURN_PREVIEW_DELAY_MS = 250;
@@ -34,21 +35,6 @@ function useStableLayer(layer: BitmapLayer): BitmapLayer {
   }
   setStableLayer(layer);
   return layer;
-}
-
-/** Releases each image once it is no longer in `images`. */
-function useReleasedImages(images: DisplayImage[]): void {
-  const heldImages = useRef(images);
-  useEffect(() => {
-    heldImages.current
-      .filter(image => !images.includes(image))
-      .forEach(image => image.release());
-    heldImages.current = images;
-  }, [images]);
-  useEffect(
-    () => () => heldImages.current.forEach(image => image.release()),
-    [],
-  );
 }
 
 /**

@@ -1,6 +1,10 @@
 import type { FitTarget } from '../../../schemas/design';
 import type { ImageObject } from '../../../schemas/designObject';
-import type { Point } from '../geometry/types';
+import {
+  createBaseObject,
+  createCenteredBox,
+  getBoxCenter,
+} from '../design/baseObject';
 import { FULL_CROP, type Crop } from './toneImage';
 import type { PixelSize } from './types';
 
@@ -16,20 +20,15 @@ export function createImageObject(
   widthMm: number,
 ): ImageObject {
   return {
+    ...createBaseObject({
+      x_mm: 0,
+      y_mm: 0,
+      w_mm: widthMm,
+      h_mm: (widthMm * height) / width,
+    }),
     id,
     kind: 'image',
-    x_mm: 0,
-    y_mm: 0,
-    w_mm: widthMm,
-    h_mm: (widthMm * height) / width,
-    rotation_deg: 0,
-    flipX: false,
-    flipY: false,
-    locked: false,
-    operation: 'engrave',
     photoMode: 'dots',
-    invert: 'auto',
-    bgRemoved: false,
     requiresPro: true,
     payload: {
       imageUri,
@@ -41,47 +40,8 @@ export function createImageObject(
   };
 }
 
-function placeBox(
-  object: ImageObject,
-  center: Point,
-  widthMm: number,
-  heightMm: number,
-): ImageObject {
-  return {
-    ...object,
-    x_mm: center.x - widthMm / 2,
-    y_mm: center.y - heightMm / 2,
-    w_mm: widthMm,
-    h_mm: heightMm,
-  };
-}
-
 function withCrop(object: ImageObject, crop: Crop): ImageObject {
   return { ...object, payload: { ...object.payload, crop } };
-}
-
-function measureInnerArea({ x_mm, y_mm, w_mm, h_mm, margin_mm }: FitTarget) {
-  return {
-    center: { x: x_mm + w_mm / 2, y: y_mm + h_mm / 2 },
-    width: w_mm - 2 * margin_mm,
-    height: h_mm - 2 * margin_mm,
-  };
-}
-
-/** Centres the whole of an unrotated `object` on `area`, at `fraction` of the largest size that fits. */
-export function containImage(
-  object: ImageObject,
-  area: FitTarget,
-  fraction: number,
-): ImageObject {
-  const { center, width, height } = measureInnerArea(area);
-  const { w_mm, h_mm } = object;
-  const scale =
-    fraction *
-    (area.shape === 'circle'
-      ? width / Math.hypot(w_mm, h_mm)
-      : Math.min(width / w_mm, height / h_mm));
-  return placeBox(object, center, w_mm * scale, h_mm * scale);
 }
 
 /** Returns the largest crop of `aspectRatio` inside `crop`, about the same centre. */
@@ -108,14 +68,18 @@ export function fillItem(
   imageSize: PixelSize,
   item: FitTarget,
 ): ImageObject {
-  const { center, width, height } = measureInnerArea(item);
+  const width = item.w_mm - 2 * item.margin_mm;
+  const height = item.h_mm - 2 * item.margin_mm;
   const crop = fitCropToAspectRatio(
     { ...object.payload.crop, shape: item.shape },
     imageSize,
     width / height,
   );
-  const upright = { ...withCrop(object, crop), rotation_deg: 0 };
-  return placeBox(upright, center, width, height);
+  return {
+    ...withCrop(object, crop),
+    ...createCenteredBox(getBoxCenter(item), width, height),
+    rotation_deg: 0,
+  };
 }
 
 /**
@@ -127,7 +91,7 @@ export function cropImageObject(
   imageSize: PixelSize,
   crop: Crop,
 ): ImageObject {
-  const { x_mm, y_mm, w_mm, h_mm, payload } = object;
+  const { w_mm, h_mm, payload } = object;
   const width = crop.width * imageSize.width;
   const height = crop.height * imageSize.height;
   const losesCircle =
@@ -135,11 +99,8 @@ export function cropImageObject(
   const scale = losesCircle
     ? Math.min(w_mm, h_mm) / Math.hypot(width, height)
     : Math.min(w_mm / width, h_mm / height);
-  const center = { x: x_mm + w_mm / 2, y: y_mm + h_mm / 2 };
-  return placeBox(
-    withCrop(object, crop),
-    center,
-    width * scale,
-    height * scale,
-  );
+  return {
+    ...withCrop(object, crop),
+    ...createCenteredBox(getBoxCenter(object), width * scale, height * scale),
+  };
 }
