@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Design } from '../../schemas/design';
 import { getArtworkResolver } from '../services/artworkResolver';
 import { selectMaterialById } from '../store/slices/materialsSlice';
@@ -30,14 +30,17 @@ export function useArtwork(design: Design) {
       [services, design, look.isDark],
     ),
   );
-  return {
-    artwork: value?.artwork ?? null,
-    shownDesign: value?.design ?? design,
-    preset,
-    look,
-    failure,
-    isPending,
-  };
+  return useMemo(
+    () => ({
+      artwork: value?.artwork ?? null,
+      shownDesign: value?.design ?? design,
+      preset,
+      look,
+      failure,
+      isPending,
+    }),
+    [value, design, preset, look, failure, isPending],
+  );
 }
 
 export type Piece = ReturnType<typeof useArtwork>;

@@ -9,6 +9,9 @@ import { StorageFailureDialog } from '../components/app/StorageFailureDialog';
 import type { RootStackParamList } from '../hooks/routes';
 import { useAppStore } from '../hooks/store';
 import { AboutScreen } from '../screens/AboutScreen';
+import { BurnMonitorScreen } from '../screens/BurnMonitorScreen';
+import { LaserSetupScreen } from '../screens/LaserSetupScreen';
+import { PreviewScreen } from '../screens/PreviewScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MaterialsScreen } from '../screens/MaterialsScreen';
 import { MaterialFormScreen } from '../screens/MaterialFormScreen';
@@ -56,6 +59,9 @@ export function RootNavigator() {
           <Stack.Screen name="MaterialTest" component={MaterialTestScreen} />
           <Stack.Screen name="GridResult" component={GridResultScreen} />
           <Stack.Screen name="NameBatch" component={NameBatchScreen} />
+          <Stack.Screen name="LaserSetup" component={LaserSetupScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="BurnMonitor" component={BurnMonitorScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
         <StorageFailureDialog />

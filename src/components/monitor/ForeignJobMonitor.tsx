@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useLaserTask } from '../../hooks/useLaserTask';
+import type { ForeignJob } from '../../laser/laserState';
+import { DarkColors } from '../../theme';
+import { Icon } from '../ui';
+import { JobControls, LinkLostNotice, StayReminder } from './JobControls';
+import { MonitorFrame } from './MonitorFrame';
+import type { MonitorStatus } from './monitorStatus';
+import { ProgressReadout } from './ProgressReadout';
+
+interface ForeignJobMonitorProps {
+  job: ForeignJob;
+  status: MonitorStatus;
+}
+
+/** A job from the laser's own panel or another app, of which only the name and progress are known. */
+export function ForeignJobMonitor({ job, status }: ForeignJobMonitorProps) {
+  const { t } = useTranslation();
+  const task = useLaserTask();
+  const isLinkLost = status === 'linkLost';
+  return (
+    <MonitorFrame
+      title={job.fileName ?? t('burn.monitor.foreignTitle')}
+      status={status}
+      picture={<Icon name="flame" size={96} color={DarkColors.progress} />}
+      footer={<JobControls status={status} task={task} />}
+    >
+      {isLinkLost ? (
+        <LinkLostNotice />
+      ) : (
+        <ProgressReadout
+          label={t('burn.monitor.progress')}
+          percent={job.progress_pct}
+          caption={t('burn.monitor.foreignMessage')}
+        />
+      )}
+      {!isLinkLost && <StayReminder />}
+    </MonitorFrame>
+  );
+}

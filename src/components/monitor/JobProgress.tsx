@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import type { BurnJob } from '../../../schemas/burnJob';
+import { useAppSelector } from '../../hooks/store';
+import { describeTransfer, formatClock } from '../../localization/measurements';
+import { selectUploadProgress } from '../../store/slices/burnSlice';
+import { selectMustKeepAppOpen } from '../../store/slices/laserSlice';
+import { selectMonitorFraction } from './monitorStatus';
+import { ProgressReadout } from './ProgressReadout';
+
+/** The figures of the phase that `job` is in: building, uploading or burning. */
+export function JobProgress({ job }: { job: BurnJob }) {
+  const { t } = useTranslation();
+  const upload = useAppSelector(selectUploadProgress);
+  const mustKeepAppOpen = useAppSelector(selectMustKeepAppOpen);
+  const percent = 100 * useAppSelector(selectMonitorFraction);
+  const createTimeLeft = (seconds: number | null) => ({
+    label: t('burn.monitor.timeLeft'),
+    value: seconds === null ? t('burn.preview.noValue') : formatClock(seconds),
+  });
+
+  if (job.state === 'building') {
+    return (
+      <ProgressReadout
+        label={t('burn.monitor.buildProgress')}
+        percent={percent}
+        caption={t('burn.monitor.caption.building')}
+      />
+    );
+  }
+  if (job.state === 'uploading' || job.state === 'ready') {
+    return (
+      <ProgressReadout
+        label={t('burn.monitor.uploadProgress')}
+        percent={percent}
+        caption={t(`burn.monitor.caption.${job.state}`)}
+        figures={[
+          {
+            label: t('burn.monitor.sent'),
+            value: describeTransfer(upload?.sentByteCount ?? 0, job.gcodeBytes),
+          },
+          createTimeLeft(upload?.remainingSeconds ?? null),
+        ]}
+      />
+    );
+  }
+
+  const runningCaption = mustKeepAppOpen ? 'keepAppOpen' : 'running';
+  return (
+    <ProgressReadout
+      label={t('burn.monitor.progress')}
+      percent={job.progress_pct}
+      caption={t(
+        `burn.monitor.caption.${
+          job.state === 'paused' ? 'paused' : runningCaption
+        }`,
+      )}
+      figures={[
+        {
+          label: t('burn.monitor.elapsed'),
+          value: formatClock(job.elapsedSeconds),
+        },
+        createTimeLeft(job.remainingSeconds),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  isJobActive,
+  isJobOnLaser,
+  type BurnJob,
+} from '../../../schemas/burnJob';
+import { canCut } from '../../engine/material/materialSettings';
+import { useArtwork } from '../../hooks/useArtwork';
+import { useLaserTask } from '../../hooks/useLaserTask';
+import { describeFailure } from '../../localization/describeError';
+import { BurnFlowSheet } from '../preview/BurnFlowSheet';
+import { listOperations } from '../preview/listOperations';
+import { useBurnFlow, type BurnFlow } from '../preview/useBurnFlow';
+import { Notice } from '../ui';
+import { BurningPiece } from './BurningPiece';
+import { JobControls, LinkLostNotice, StayReminder } from './JobControls';
+import { JobProgress } from './JobProgress';
+import { MonitorFrame } from './MonitorFrame';
+import type { MonitorStatus } from './monitorStatus';
+import { ResultFooter } from './ResultFooter';
+import { ResultSummary } from './ResultSummary';
+
+interface OwnJobMonitorProps {
+  job: BurnJob;
+  status: MonitorStatus;
+}
+
+interface JobFooterProps extends OwnJobMonitorProps {
+  hasCuts: boolean;
+  flow: BurnFlow;
+}
+
+/** Holds the controls' task across the job's end, since a Stop can fail after the job is marked stopped. */
+function JobFooter({ job, status, hasCuts, flow }: JobFooterProps) {
+  const task = useLaserTask();
+  if (isJobActive(job.state)) {
+    return <JobControls status={status} task={task} />;
+  }
+  return (
+    <>
+      {task.failure?.code === 'stopUnconfirmed' &&
+        job.failure?.code !== 'stopUnconfirmed' && (
+          <Notice tone="darkDanger" message={describeFailure(task.failure)} />
+        )}
+      <ResultFooter job={job} hasCuts={hasCuts} flow={flow} />
+    </>
+  );
+}
+
+/** A job that this app sent, from building to its result. */
+export function OwnJobMonitor({ job, status }: OwnJobMonitorProps) {
+  const piece = useArtwork(job.subject.design);
+  const flow = useBurnFlow();
+  const isActive = isJobActive(job.state);
+  const hasCuts = listOperations(piece.artwork?.layers ?? [], {
+    canCut: piece.preset !== null && canCut(piece.preset),
+  }).includes('cut');
+
+  return (
+    <MonitorFrame
+      title={job.subject.design.name}
+      status={status}
+      picture={<BurningPiece job={job} piece={piece} />}
+      footer={
+        <JobFooter
+          key={job.id}
+          job={job}
+          status={status}
+          hasCuts={hasCuts}
+          flow={flow}
+        />
+      }
+    >
+      {status === 'linkLost' && <LinkLostNotice />}
+      {isActive && status !== 'linkLost' && <JobProgress job={job} />}
+      {isJobOnLaser(job.state) && status !== 'linkLost' && <StayReminder />}
+      {!isActive && <ResultSummary job={job} hasCuts={hasCuts} />}
+      <BurnFlowSheet flow={flow} />
+    </MonitorFrame>
+  );
+}

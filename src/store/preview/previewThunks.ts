@@ -1,0 +1,78 @@
+import type { BurnSubject } from '../../../schemas/burnJob';
+import type { Design } from '../../../schemas/design';
+import type {
+  MaterialPreset,
+  Operation,
+  OperationSettings,
+} from '../../../schemas/material';
+import { translateDesign } from '../../engine/design/transformObjects';
+import type { Point } from '../../engine/geometry/types';
+import {
+  getJobSettings,
+  withMaterial,
+} from '../../engine/material/materialSettings';
+import { checkJob, type JobCheck } from '../../engine/toolpath/checkJob';
+import type { JobRequest } from '../../engine/toolpath/jobTypes';
+import { updateBatchTemplate } from '../batch/batchThunks';
+import { updateDraft } from '../editor/draftThunks';
+import {
+  requireDesignMaterial,
+  resolveSubjectArtwork,
+} from '../laser/burnSubject';
+import { selectMachine } from '../slices/laserSlice';
+import { openPreview, selectPreviewRequest } from '../slices/previewSlice';
+import type { AppThunk } from '../types';
+
+/** Rejects with the reason why `subject` cannot be burnt. It plans no toolpath, so it is quick. */
+export function checkSubject(
+  subject: BurnSubject,
+  signal?: AbortSignal,
+): AppThunk<Promise<JobCheck & { request: JobRequest }>> {
+  return async (dispatch, getState) => {
+    const preset = requireDesignMaterial(getState(), subject.design);
+    const request = {
+      artwork: await dispatch(resolveSubjectArtwork(subject, signal)),
+      settings: getJobSettings(preset, subject.design.settingsOverrides),
+      machine: selectMachine(getState()),
+    };
+    return { request, ...checkJob(request) };
+  };
+}
+
+/** An edit of a batch piece also goes to the batch's template, so that it holds for the next name. */
+function editPreviewDesign(edit: (design: Design) => Design): AppThunk {
+  return (dispatch, getState) => {
+    const request = selectPreviewRequest(getState());
+    if (!('design' in request)) {
+      dispatch(updateDraft(edit));
+      return;
+    }
+    if (request.source === 'batch') {
+      dispatch(updateBatchTemplate(edit));
+    }
+    dispatch(openPreview({ ...request, design: edit(request.design) }));
+  };
+}
+
+export function setPreviewMaterial(preset: MaterialPreset): AppThunk {
+  return editPreviewDesign(design => withMaterial(design, preset));
+}
+
+export function setPreviewSettings(
+  operation: Operation,
+  settings: OperationSettings,
+): AppThunk {
+  return editPreviewDesign(design => ({
+    ...design,
+    settingsOverrides: { ...design.settingsOverrides, [operation]: settings },
+  }));
+}
+
+export function resetPreviewSettings(): AppThunk {
+  return editPreviewDesign(design => ({ ...design, settingsOverrides: {} }));
+}
+
+/** Moves the item and its artwork by `offset` mm. */
+export function movePreviewDesign(offset: Point): AppThunk {
+  return editPreviewDesign(design => translateDesign(design, offset));
+}
