@@ -8,7 +8,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StorageFailureDialog } from '../components/app/StorageFailureDialog';
 import type { RootStackParamList } from '../hooks/routes';
 import { useAppStore } from '../hooks/store';
+import { useAccountRedirect } from '../hooks/useAccountRedirect';
 import { AboutScreen } from '../screens/AboutScreen';
+import { AccountScreen } from '../screens/AccountScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { SignInScreen } from '../screens/SignInScreen';
 import { BurnMonitorScreen } from '../screens/BurnMonitorScreen';
 import { LaserSetupScreen } from '../screens/LaserSetupScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
@@ -30,6 +34,8 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: Colors.background },
 };
 
+const PROMPT_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
 function selectFirstRoute(state: RootState) {
   if (!state.settings.hasAcceptedSafetyNotice) {
     return { name: 'Safety' };
@@ -43,6 +49,7 @@ function selectFirstRoute(state: RootState) {
 export function RootNavigator() {
   const store = useAppStore();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  useAccountRedirect(navigationRef);
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -62,6 +69,17 @@ export function RootNavigator() {
           <Stack.Screen name="LaserSetup" component={LaserSetupScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="BurnMonitor" component={BurnMonitorScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={PROMPT_OPTIONS}
+          />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={PROMPT_OPTIONS}
+          />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
         <StorageFailureDialog />

@@ -2,12 +2,14 @@ import {
   passkeyOptionsResponseSchema,
   sessionResponseSchema,
 } from '../../../schemas/api/auth';
+import { healthResponseSchema } from '../../../schemas/api/health';
 import { parseResponse } from './apiErrors';
 import type { HttpClient } from './httpClient';
 
 /** The calls that need no current session. */
 export function createAuthApi(http: HttpClient) {
   return {
+    checkHealth: () => parseResponse(healthResponseSchema, http.get('/health')),
     async sendCode(email: string) {
       await http.post('/auth/email/start', { email });
     },

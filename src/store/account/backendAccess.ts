@@ -1,5 +1,6 @@
 import { AppError } from '../../errors/AppError';
 import { createAccountApi } from '../../services/api/accountApi';
+import { createAuthApi } from '../../services/api/authApi';
 import {
   createHttpClient,
   type HttpClient,
@@ -42,4 +43,8 @@ export function requireUserId(): AppThunk<string> {
 export function getAccountApi(): AppThunk<ReturnType<typeof createAccountApi>> {
   return dispatch =>
     createAccountApi(dispatch(getHttpClient()), dispatch(requireUserId()));
+}
+
+export function getAuthApi(): AppThunk<ReturnType<typeof createAuthApi>> {
+  return dispatch => createAuthApi(dispatch(getHttpClient()));
 }

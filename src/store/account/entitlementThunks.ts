@@ -8,7 +8,7 @@ import {
   selectIsSignedIn,
 } from '../slices/accountSlice';
 import type { AppThunk } from '../types';
-import { getAccountApi } from './backendAccess';
+import { getAccountApi, getAuthApi } from './backendAccess';
 
 export function storeEntitlement(
   entitlement: Entitlement,
@@ -64,6 +64,14 @@ export function updateAccount(): AppThunk<Promise<void>> {
     const receipts = await billing.listUnfinishedPurchases().catch(() => []);
     await dispatch(sendReceipts(receipts));
   };
+}
+
+/** Rejects unless the backend answers. Updates the account of a signed-in user on the way. */
+export function checkBackend(): AppThunk<Promise<unknown>> {
+  return (dispatch, getState) =>
+    selectIsSignedIn(getState())
+      ? dispatch(updateAccount())
+      : dispatch(getAuthApi()).checkHealth();
 }
 
 /** Reports no failure: without the backend, as on the laser's Wi-Fi, the cache applies. */

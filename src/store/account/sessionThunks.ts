@@ -2,7 +2,6 @@ import type {
   AccountResponse,
   SessionResponse,
 } from '../../../schemas/api/auth';
-import { createAuthApi } from '../../services/api/authApi';
 import { getSessionTokenKey } from '../../services/api/sessionTokens';
 import { flushState } from '../flushState';
 import {
@@ -12,12 +11,8 @@ import {
   startSession,
 } from '../slices/accountSlice';
 import type { AppThunk } from '../types';
-import { getAccountApi, getHttpClient, requireUserId } from './backendAccess';
+import { getAccountApi, getAuthApi, requireUserId } from './backendAccess';
 import { updateAccountInBackground } from './entitlementThunks';
-
-function getAuthApi(): AppThunk<ReturnType<typeof createAuthApi>> {
-  return dispatch => createAuthApi(dispatch(getHttpClient()));
-}
 
 function storeSession({
   token,

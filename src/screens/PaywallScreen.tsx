@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { ConnectionNotice } from '../components/account/ConnectionNotice';
+import { Introduction } from '../components/account/Introduction';
+import { PaywallActions } from '../components/account/PaywallActions';
+import { ProFeatureList } from '../components/account/ProFeatureList';
+import { ProShowcase } from '../components/account/ProShowcase';
+import { useIsShortWindow } from '../components/account/useIsShortWindow';
+import { usePaywall } from '../components/account/usePaywall';
+import { Screen, ScreenHeader } from '../components/ui';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const { isTablet } = useWindowLayout();
+  const isShort = useIsShortWindow();
+  const paywall = usePaywall();
+  const { price } = paywall;
+  return (
+    <Screen
+      isCentered={isTablet}
+      header={<ScreenHeader backIcon="close" />}
+      footer={<PaywallActions paywall={paywall} isCompact={isShort} />}
+    >
+      <Introduction
+        picture={!isShort && <ProShowcase width={isTablet ? 380 : 320} />}
+        title={t('account.paywall.title')}
+        message={
+          price
+            ? t('account.paywall.subtitleWithPrice', { price })
+            : t('account.paywall.subtitle')
+        }
+      />
+      <ConnectionNotice status={paywall.backendStatus} />
+      <ProFeatureList />
+    </Screen>
+  );
+}
