@@ -22,11 +22,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectLaserProfile);
   const material = useAppSelector(selectCurrentMaterial);
-  // Home stays mounted under the editor, where each edit would otherwise redraw its thumbnail.
-  const isFocused = useIsFocused();
-  const draft = useAppSelector(state =>
-    isFocused ? selectDraft(state) : null,
-  );
   const { requestReplacement, replacementDialog } = useDraftReplacement();
   const [isMaterialSheetOpen, setIsMaterialSheetOpen] = useState(false);
 

@@ -72,7 +72,8 @@ function MaterialTest({ preset }: { preset: MaterialPreset }) {
         )}
       </PieceStage>
       <AppText variant="caption" color={Colors.textSecondary} align="center">
-        {t(`materials.test.${kind}Message`)}{' '}
+        {t(`materials.test.${kind}Message`)}
+        {'\n'}
         {design?.fitTarget &&
           t('materials.test.scrap', {
             size: describeItemSize(design.fitTarget),

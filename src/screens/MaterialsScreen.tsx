@@ -49,6 +49,8 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>) {
 
   return (
     <Screen
+      // A saved preset comes first, so a new key returns the list to its top to show it.
+      key={presets[0]?.id}
       header={<ScreenHeader title={t('materials.listTitle')} />}
       footer={
         <Button

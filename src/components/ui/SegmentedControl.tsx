@@ -18,7 +18,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: ReadonlyArray<SegmentOption<Value>>;
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 

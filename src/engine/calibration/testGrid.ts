@@ -51,7 +51,7 @@ function roundToStep(value: number, step: number): number {
   return step * Math.max(1, Math.round(value / step));
 }
 
-/** Spans from a third of the preset's energy to five times it, which is below any cutting energy. */
+/** Spans from a ninth of the preset's energy to five times it, which is below any cutting energy. */
 export function createDefaultGridSpec(
   preset: MaterialPreset,
   speedLimitMmPerMin: number,
