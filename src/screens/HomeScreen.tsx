@@ -8,6 +8,7 @@ import { SettingTile } from '../components/home/SettingTile';
 import { UnfinishedWork } from '../components/home/UnfinishedWork';
 import { useDraftReplacement } from '../components/home/useDraftReplacement';
 import { MaterialSheet } from '../components/materials/MaterialSheet';
+import { RunningJobBanner } from '../components/monitor/RunningJobBanner';
 import { MaterialSwatch } from '../components/piece/MaterialSwatch';
 import { Card, IconTile, ListRow, Row, Screen } from '../components/ui';
 import type { ScreenProps } from '../hooks/routes';
@@ -32,6 +33,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
   return (
     <Screen header={<HomeHeader />} maxWidth={MaxWidth.readable}>
+      <RunningJobBanner />
       <HeroBanner onNewDesign={() => requestReplacement(openNewDesign)} />
       <UnfinishedWork />
       {profile && material && (

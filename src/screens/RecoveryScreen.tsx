@@ -1,5 +1,6 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { StopLaserButton } from '../components/monitor/StopLaserButton';
 import { Button, EmptyState, Screen } from '../components/ui';
 
 /** Replaces the navigator after a render error. The store, and so the draft and the link, live on. */

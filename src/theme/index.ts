@@ -38,6 +38,10 @@ export const DarkColors = {
   glow: '#6B2A0C',
   reminder: '#FFCB7D',
   reminderTint: '#382613',
+  success: '#7FD9A4',
+  successTint: '#173222',
+  danger: '#FFB4AB',
+  dangerTint: '#451A16',
 } as const;
 
 export const Spacing = {

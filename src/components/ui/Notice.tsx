@@ -20,6 +20,7 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle-outline',
   warning: 'warning-outline',
   danger: 'alert-circle-outline',
+  darkDanger: 'alert-circle-outline',
 };
 
 /** An inline message. A `danger` notice is announced to screen readers. */
@@ -31,7 +32,7 @@ export function Notice({
   actions = [],
 }: NoticeProps) {
   const { color, backgroundColor } = TONES[tone];
-  const isError = tone === 'danger';
+  const isError = tone === 'danger' || tone === 'darkDanger';
   useEffect(() => {
     if (isError) {
       AccessibilityInfo.announceForAccessibility(message);

@@ -16,6 +16,14 @@ export const TONES = {
     color: DarkColors.reminder,
     backgroundColor: DarkColors.reminderTint,
   },
+  darkSuccess: {
+    color: DarkColors.success,
+    backgroundColor: DarkColors.successTint,
+  },
+  darkDanger: {
+    color: DarkColors.danger,
+    backgroundColor: DarkColors.dangerTint,
+  },
 } as const;
 
 export type Tone = keyof typeof TONES;
