@@ -36,6 +36,7 @@ export function createViewportClip(
     fillRule: 'nonzero',
     stroke: null,
     clip: null,
+    isText: false,
   };
   return { parent: clip, shapes: [shape], isLuminanceMask: false };
 }

@@ -1,4 +1,8 @@
-import { calculateBounds, getLongerSide } from '../geometry/bounds';
+import {
+  calculateBounds,
+  getLongerSide,
+  intersectsBounds,
+} from '../geometry/bounds';
 import { listCoordinates } from '../geometry/polygon';
 import type { Bounds, Coordinates, Matrix } from '../geometry/types';
 import type { TimeSlicer } from '../task';
@@ -12,7 +16,11 @@ import {
   type ClipRegion,
 } from './clipRegion';
 import { WHITE_HEX } from './color';
-import { createShapeFlattener, type FlatStroke } from './flattenShape';
+import {
+  createShapeFlattener,
+  type FlatShape,
+  type FlatStroke,
+} from './flattenShape';
 import type { Shape, ShapeStroke } from './shape';
 import type { AddNotice, SvgPaint } from './types';
 
@@ -48,6 +56,14 @@ export async function createPaints(
     if (page && bounds && hex !== WHITE_HEX && !isInsideRegion(page, bounds)) {
       addNotice('outsidePage');
     }
+  }
+
+  /** A replacement font may be wider than the original, and must not lose letters for that. */
+  function isTextOnPage({ isText }: Shape, { fillRings, stroke }: FlatShape) {
+    const bounds =
+      isText &&
+      calculateBounds(stroke ? listCoordinates(stroke.centerLines) : fillRings);
+    return bounds && pageBounds && intersectsBounds(bounds, pageBounds);
   }
 
   async function createFillPaint(
@@ -104,7 +120,7 @@ export async function createPaints(
     const flat = flattenShape(shape);
     const regions = [
       ...(shape.clip ? [await resolveRegion(shape.clip)] : []),
-      ...(page ? [page] : []),
+      ...(page && !isTextOnPage(shape, flat) ? [page] : []),
     ];
     const fill = await createFillPaint(shape, flat.fillRings, regions);
     const stroke =

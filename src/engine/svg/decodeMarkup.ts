@@ -67,3 +67,11 @@ export function decodeMarkup(bytes: Uint8Array, addNotice: AddNotice): string {
   const markup = legacyHookDecode(bytes, detectEncoding(bytes)).trimStart();
   return expandEntities(markup, addNotice);
 }
+
+/** True for a file that starts like XML, whatever its name. */
+export function isMarkup(bytes: Uint8Array): boolean {
+  const start = bytes.subarray(0, DECLARATION_BYTE_COUNT);
+  return legacyHookDecode(start, detectEncoding(start))
+    .trimStart()
+    .startsWith('<');
+}

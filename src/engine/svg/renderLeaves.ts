@@ -43,6 +43,7 @@ export function renderSegments(
     segments,
     matrix,
     clip,
+    isText: element.name === 'text',
     fill: isClipPath ? CLIP_FILL : resolveColor('fill', style),
     fillRule: rule === 'evenodd' ? 'evenodd' : 'nonzero',
     stroke: isClipPath

@@ -26,6 +26,7 @@ export interface Shape {
   fillRule: FillRuleName;
   stroke: ShapeStroke | null;
   clip: Clip | null;
+  isText: boolean;
 }
 
 /** A clip path, a viewport or a mask. It applies together with its `parent`. */

@@ -1,3 +1,4 @@
+import { unionRings } from '../geometry/clipper';
 import { transformRings } from '../geometry/matrix';
 import type { PathSegments } from '../geometry/pathData';
 import type { FontLoader, LoadedFont } from '../text/fontLoader';
@@ -96,8 +97,10 @@ export async function createTextOutlines(
     const scale = fontSize / SHAPING_SIZE;
     const isItalic = /italic|oblique/.test(properties['font-style']);
     const baselineOffset = BASELINE_OFFSETS[properties['dominant-baseline']];
+    const glyphRings = placed.glyphs.flatMap(glyph => glyph.rings);
     const rings = transformRings(
-      placed.glyphs.flatMap(glyph => glyph.rings),
+      // A stroke would show the edges where letters, or the parts of one, overlap.
+      properties.stroke === 'none' ? glyphRings : unionRings(glyphRings),
       [
         scale,
         0,
