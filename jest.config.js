@@ -17,6 +17,10 @@ const ESM_PACKAGES = [
   'jose',
   'nth-check',
   'restructure',
+  'unicode-properties',
+  'unicode-trie',
+  'brotli',
+  'dfa',
 ];
 const NATIVE_PACKAGES = [
   'react-native',
