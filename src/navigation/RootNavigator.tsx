@@ -16,6 +16,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { BurnMonitorScreen } from '../screens/BurnMonitorScreen';
 import { LaserSetupScreen } from '../screens/LaserSetupScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
+import { EditorScreen } from '../screens/EditorScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MaterialsScreen } from '../screens/MaterialsScreen';
 import { MaterialFormScreen } from '../screens/MaterialFormScreen';
@@ -61,6 +62,12 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Safety" component={SafetyScreen} />
+          {/* A drag that starts at the canvas's edge must not go back. */}
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="Materials" component={MaterialsScreen} />
           <Stack.Screen name="MaterialForm" component={MaterialFormScreen} />
           <Stack.Screen name="MaterialTest" component={MaterialTestScreen} />

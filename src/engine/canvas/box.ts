@@ -134,3 +134,17 @@ export function createUnitMatrix(box: Box): Matrix {
     box.centerY,
   ];
 }
+
+/** Sets one side and keeps the centre. The other side follows in proportion unless `canStretch`. */
+export function resizeBox(
+  box: Box,
+  side: 'width' | 'height',
+  sizeMm: number,
+  canStretch: boolean,
+): Box {
+  if (canStretch) {
+    return { ...box, [side]: sizeMm };
+  }
+  const scale = box[side] > 0 ? sizeMm / box[side] : 1;
+  return { ...box, width: box.width * scale, height: box.height * scale };
+}

@@ -57,7 +57,7 @@ export interface DragResult {
   frame: Box;
   boxesById: BoxesById;
   guides: Guides;
-  isRotating: boolean;
+  kind: 'move' | 'resize' | 'rotate';
 }
 
 export const MIN_OBJECT_SIZE_MM = 1;
@@ -186,5 +186,22 @@ export function updateDrag(
   for (const { id, box } of selection.objects) {
     boxesById[id] = followFrame(box, selection.frame, frame);
   }
-  return { frame, boxesById, guides, isRotating: handle === 'rotate' };
+  return {
+    frame,
+    boxesById,
+    guides,
+    kind: typeof handle === 'string' ? handle : 'resize',
+  };
+}
+
+/** Returns the scene with the dragged objects at their new boxes, and selected. */
+export function applyDragToScene(scene: Scene, boxesById: BoxesById): Scene {
+  return {
+    ...scene,
+    objects: scene.objects.map(object => ({
+      ...object,
+      box: boxesById[object.id] ?? object.box,
+      isSelected: object.id in boxesById,
+    })),
+  };
 }

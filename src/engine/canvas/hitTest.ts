@@ -23,7 +23,7 @@ export interface SceneObject {
 
 export const TOUCH_RADIUS_PT = 22;
 const OBJECT_SLOP_PT = 10;
-const ROTATE_HANDLE_DISTANCE_PT = 32;
+const ROTATE_HANDLE_DISTANCE_PT = 28;
 /** A shorter edge has no room for a handle between its corners. */
 const MIN_STRETCH_EDGE_PT = 56;
 

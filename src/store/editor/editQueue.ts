@@ -1,4 +1,5 @@
 import { memoizeByServices } from '../../services/memoizeByServices';
+import { endUndoStep } from '../slices/editorSlice';
 import type { AppThunk } from '../types';
 
 const getEditQueue = memoizeByServices(() => ({ tail: Promise.resolve() }));
@@ -19,4 +20,11 @@ export function enqueueEdit(
 /** Resolves when every edit dispatched so far has been applied or refused. */
 export function waitForEdits(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, services) => getEditQueue(services).tail;
+}
+
+/** Ends the current undo step after the edits that are still queued for it. */
+export function finishUndoStep(): AppThunk<Promise<void>> {
+  return enqueueEdit(async dispatch => {
+    dispatch(endUndoStep());
+  });
 }

@@ -1,8 +1,13 @@
-import type { DesignObject, SHAPE_TYPES } from '../../../schemas/designObject';
+import type {
+  DesignObject,
+  ShapeObject,
+  SHAPE_TYPES,
+} from '../../../schemas/designObject';
 import type { DrawingStroke } from '../../../schemas/pathFile';
 import { ART_IDS_BY_CATEGORY } from '../../catalog/art';
 import { createArtObject } from '../../engine/design/artObject';
 import { createBoxFromBounds } from '../../engine/design/baseObject';
+import { fitDesign } from '../../engine/design/fitDesign';
 import { createShapeObject } from '../../engine/design/shapeObject';
 import { parsePathFile } from '../../engine/drawing/pathFile';
 import {
@@ -17,6 +22,7 @@ import {
   createDrawingObject,
 } from '../../services/pathObjects';
 import {
+  selectDraft,
   selectObjectById,
   selectSelectedObjects,
   setSelection,
@@ -24,7 +30,7 @@ import {
 import type { AppThunk } from '../types';
 import { addObjects, updateDraft } from './draftThunks';
 import { enqueueEdit } from './editQueue';
-import { selectItem, selectPlacementArea, shrinkToArea } from './placement';
+import { selectPlacementArea, shrinkToArea } from './placement';
 
 export type ShapeType = (typeof SHAPE_TYPES)[number];
 
@@ -47,7 +53,7 @@ export function calculateDefaultBorderMm(shorterSideMm: number): number {
 }
 
 /** A border goes behind the other objects, which it surrounds. */
-function addBorderObject(object: DesignObject): AppThunk {
+function addBehind(object: DesignObject): AppThunk {
   return dispatch => {
     dispatch(
       updateDraft(draft => ({ ...draft, objects: [object, ...draft.objects] })),
@@ -56,65 +62,78 @@ function addBorderObject(object: DesignObject): AppThunk {
   };
 }
 
-/** A solid shape lands small; a border or a ring lands round the placement area. */
-export function addShape(type: ShapeType, isBorder: boolean): AppThunk {
-  return (dispatch, getState) => {
-    const area = selectPlacementArea(getState());
-    const center = getBoundsCenter(area);
-    const sideMm = getShorterSide(area);
-    if (type === 'line') {
-      const lengthMm = 2 * MOTIF_SIZE_RATIO * getBoundsWidth(area);
-      dispatch(addObjects([createShapeObject({ type }, center, lengthMm)]));
+/** On a round item, a border that fills the area's square is fitted to the circle by its ink. */
+function addBorder(border: DesignObject): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const draft = selectDraft(getState());
+    if (draft?.fitTarget?.shape !== 'circle') {
+      dispatch(addBehind(border));
       return;
     }
-    if (!isBorder && type !== 'ring') {
-      const sizeMm = MOTIF_SIZE_RATIO * sideMm;
-      dispatch(addObjects([createShapeObject({ type }, center, sizeMm)]));
-      return;
-    }
-    const fields = { type, border_mm: calculateDefaultBorderMm(sideMm) };
-    const isRoundItem = selectItem(getState())?.shape === 'circle';
-    const isRectangle = type === 'rectangle';
-    const border = createShapeObject(
-      isRectangle
-        ? {
-            ...fields,
-            cornerRadius_mm: roundToTenth(CORNER_RADIUS_RATIO * sideMm),
-          }
-        : fields,
-      center,
-      // On a round item, the largest square is the inscribed one.
-      isRoundItem && isRectangle ? sideMm * Math.SQRT1_2 : sideMm,
+    const design = { ...draft, objects: [border] };
+    const artwork = await getArtworkResolver(services).resolveDraftArtwork(
+      design,
+      { isDarkMaterial: false },
     );
-    const fillsArea = !isRoundItem && (isRectangle || type === 'ellipse');
-    dispatch(
-      addBorderObject(
-        fillsArea ? { ...border, ...createBoxFromBounds(area) } : border,
-      ),
-    );
+    dispatch(addBehind(fitDesign(design, draft.fitTarget, artwork).objects[0]));
   };
 }
 
-export function addArt(artId: string): AppThunk {
-  return (dispatch, getState) => {
+function createBorderShape(type: ShapeType, area: Bounds): ShapeObject {
+  const sideMm = getShorterSide(area);
+  const border = createShapeObject(
+    {
+      type,
+      border_mm: calculateDefaultBorderMm(sideMm),
+      cornerRadius_mm:
+        type === 'rectangle' ? roundToTenth(CORNER_RADIUS_RATIO * sideMm) : 0,
+    },
+    getBoundsCenter(area),
+    sideMm,
+  );
+  return type === 'rectangle' || type === 'ellipse'
+    ? { ...border, ...createBoxFromBounds(area) }
+    : border;
+}
+
+/** A solid shape lands small; a border or a ring lands round the placement area. */
+export function addShape(
+  type: ShapeType,
+  isBorder: boolean,
+): AppThunk<Promise<void>> {
+  return enqueueEdit(async (dispatch, getState) => {
+    const area = selectPlacementArea(getState());
+    if (type === 'ring' || (isBorder && type !== 'line')) {
+      await dispatch(addBorder(createBorderShape(type, area)));
+      return;
+    }
+    const sizeMm =
+      MOTIF_SIZE_RATIO *
+      (type === 'line' ? 2 * getBoundsWidth(area) : getShorterSide(area));
+    dispatch(
+      addObjects([createShapeObject({ type }, getBoundsCenter(area), sizeMm)]),
+    );
+  });
+}
+
+export function addArt(artId: string): AppThunk<Promise<void>> {
+  return enqueueEdit(async (dispatch, getState) => {
     const area = selectPlacementArea(getState());
     const center = getBoundsCenter(area);
     if (FRAME_ART_IDS.includes(artId)) {
       const frame = createArtObject(artId, center, getBoundsWidth(area));
-      dispatch(addBorderObject(shrinkToArea(frame, area)));
-    } else {
-      const sizeMm = MOTIF_SIZE_RATIO * getShorterSide(area);
-      dispatch(addObjects([createArtObject(artId, center, sizeMm)]));
+      await dispatch(addBorder(shrinkToArea(frame, area)));
+      return;
     }
-  };
+    const sizeMm = MOTIF_SIZE_RATIO * getShorterSide(area);
+    dispatch(addObjects([createArtObject(artId, center, sizeMm)]));
+  });
 }
 
 export function addCutLine(offsetMm: number): AppThunk<Promise<void>> {
   return enqueueEdit(async (dispatch, getState, services) => {
     const objects = selectSelectedObjects(getState());
-    dispatch(
-      addBorderObject(await createCutLineObject(services, objects, offsetMm)),
-    );
+    dispatch(addBehind(await createCutLineObject(services, objects, offsetMm)));
   });
 }
 

@@ -2,6 +2,7 @@ import type { FitTarget } from '../../../schemas/design';
 import type { MaterialPreset } from '../../../schemas/material';
 import { getBoxCenter } from '../../engine/design/baseObject';
 import { fitDesign } from '../../engine/design/fitDesign';
+import { getItemBounds } from '../../engine/design/itemBounds';
 import { translateObjects } from '../../engine/design/transformObjects';
 import { containsBounds, getBoundsCenter } from '../../engine/geometry/bounds';
 import { withMaterial } from '../../engine/material/materialSettings';
@@ -11,7 +12,7 @@ import { selectDesignMaterial } from '../slices/materialsSlice';
 import type { AppThunk, RootState } from '../types';
 import { updateDraft } from './draftThunks';
 import { enqueueEdit } from './editQueue';
-import { getItemBounds, selectBedBounds, selectItem } from './placement';
+import { selectBedBounds, selectItem } from './placement';
 
 export type ItemSize = Omit<FitTarget, 'x_mm' | 'y_mm'>;
 

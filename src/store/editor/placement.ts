@@ -3,6 +3,7 @@ import type { FitTarget } from '../../../schemas/design';
 import type { DesignObject } from '../../../schemas/designObject';
 import { BED_SIZE_RANGE_MM } from '../../../schemas/laserProfile';
 import { getBoxCenter } from '../../engine/design/baseObject';
+import { getItemBounds } from '../../engine/design/itemBounds';
 import {
   scaleObjects,
   translateObjects,
@@ -22,10 +23,6 @@ import { addObjects } from './draftThunks';
 /** Without an item, new objects keep this share of the bed, and no more than a hand-sized area. */
 const BED_AREA_RATIO = 0.9;
 const MAX_BED_AREA_MM = 180;
-
-export function getItemBounds({ x_mm, y_mm, w_mm, h_mm }: FitTarget): Bounds {
-  return { minX: x_mm, minY: y_mm, maxX: x_mm + w_mm, maxY: y_mm + h_mm };
-}
 
 export function selectItem(state: RootState): FitTarget | undefined {
   return selectDraft(state)?.fitTarget;

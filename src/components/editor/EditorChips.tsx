@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppSelector } from '../../hooks/store';
+import { describeItemSize } from '../../localization/measurements';
+import { selectItem } from '../../store/editor/placement';
+import { selectDraftMaterial } from '../../store/editor/sceneSelectors';
+import { MaterialSwatch } from '../piece/MaterialSwatch';
+import { Chip, IconButton, Row } from '../ui';
+import type { EditorSheetName } from './useEditorActions';
+
+interface EditorChipsProps {
+  onOpenSheet(sheetName: EditorSheetName): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EditorChips({ onOpenSheet, style }: EditorChipsProps) {
+  const { t } = useTranslation();
+  const preset = useAppSelector(selectDraftMaterial);
+  const item = useAppSelector(selectItem);
+  const itemSize = item && describeItemSize(item);
+  return (
+    <Row style={style}>
+      <Row style={styles.chips}>
+        {preset ? (
+          <Chip
+            label={preset.name}
+            accessibilityLabel={t('editor.chips.material', {
+              name: preset.name,
+            })}
+            leading={
+              <MaterialSwatch
+                baseMaterialId={preset.baseMaterialId}
+                dark={preset.dark}
+                size={20}
+                shape="circle"
+              />
+            }
+            hasChevron
+            onPress={() => onOpenSheet('material')}
+          />
+        ) : (
+          <Chip
+            label={t('editor.chips.chooseMaterial')}
+            icon="warning-outline"
+            onPress={() => onOpenSheet('material')}
+          />
+        )}
+        <Chip
+          label={itemSize ?? t('editor.fit.title')}
+          accessibilityLabel={
+            itemSize && t('editor.chips.fitWithItem', { size: itemSize })
+          }
+          icon="scan-outline"
+          hasChevron
+          onPress={() => onOpenSheet('fit')}
+        />
+      </Row>
+      <IconButton
+        icon="layers-outline"
+        iconSize={20}
+        label={t('editor.layers.title')}
+        onPress={() => onOpenSheet('layers')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flex: 1 } });

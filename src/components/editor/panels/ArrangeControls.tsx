@@ -1,0 +1,152 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../../hooks/store';
+import { useEdit } from '../../../hooks/useEdit';
+import {
+  CUT_LINE_OFFSET_RANGE_MM,
+  DEFAULT_CUT_LINE_OFFSET_MM,
+} from '../../../services/pathObjects';
+import { addCutLine } from '../../../store/editor/insertThunks';
+import { selectItem } from '../../../store/editor/placement';
+import {
+  centerSelection,
+  editSelectionFrame,
+  flipSelection,
+} from '../../../store/editor/selectionThunks';
+import type { AppThunk } from '../../../store/types';
+import { Colors, Radius } from '../../../theme';
+import {
+  AppText,
+  Button,
+  Icon,
+  NumberField,
+  Row,
+  Touchable,
+  type IconName,
+} from '../../ui';
+
+const ROTATION_RANGE_DEG = { min: -360, max: 360 };
+
+function CutLineControls() {
+  const { t } = useTranslation();
+  const runEdit = useEdit();
+  const [offsetMm, setOffsetMm] = useState(DEFAULT_CUT_LINE_OFFSET_MM);
+  // A screen reader commits the field and presses the button with no render between the two.
+  const offsetRef = useRef(offsetMm);
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function submitCutLine() {
+    setIsAdding(true);
+    await runEdit(addCutLine(offsetRef.current));
+    setIsAdding(false);
+  }
+
+  return (
+    <Row align="flex-start" gap={6}>
+      <NumberField
+        label={t('editor.selection.cutLineOffset')}
+        unit={t('common.units.mm')}
+        value={offsetMm}
+        range={CUT_LINE_OFFSET_RANGE_MM}
+        onCommit={value => {
+          offsetRef.current = value;
+          setOffsetMm(value);
+        }}
+      />
+      <Button
+        variant="tinted"
+        size="small"
+        icon="cut-outline"
+        label={t('editor.selection.addCutLine')}
+        isLoading={isAdding}
+        onPress={submitCutLine}
+        style={styles.cutButton}
+      />
+    </Row>
+  );
+}
+
+export function ArrangeControls({ rotationDeg }: { rotationDeg: number }) {
+  const { t } = useTranslation();
+  const runEdit = useEdit();
+  const hasItem = useAppSelector(selectItem) !== undefined;
+
+  const renderAction = (
+    icon: IconName,
+    caption: string,
+    label: string,
+    edit: AppThunk,
+  ) => (
+    <Touchable
+      aria-label={label}
+      onPress={() => runEdit(edit)}
+      style={styles.action}
+    >
+      <Icon name={icon} size={20} />
+      <AppText
+        variant="label"
+        color={Colors.textSecondary}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <>
+      <Row align="flex-start" gap={6}>
+        <NumberField
+          label={t('editor.selection.rotation')}
+          unit={t('common.units.degrees')}
+          value={rotationDeg}
+          range={ROTATION_RANGE_DEG}
+          onCommit={value =>
+            runEdit(
+              editSelectionFrame(frame => ({ ...frame, rotationDeg: value })),
+            )
+          }
+          style={styles.rotationField}
+        />
+        {renderAction(
+          'swap-horizontal',
+          t('editor.selection.mirror'),
+          t('editor.selection.flipX'),
+          flipSelection('flipX'),
+        )}
+        {renderAction(
+          'swap-vertical',
+          t('editor.selection.flip'),
+          t('editor.selection.flipY'),
+          flipSelection('flipY'),
+        )}
+        {renderAction(
+          'locate-outline',
+          t('editor.selection.center'),
+          t(
+            hasItem
+              ? 'editor.selection.centerOnItem'
+              : 'editor.selection.centerOnBed',
+          ),
+          centerSelection(),
+        )}
+      </Row>
+      <CutLineControls />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rotationField: { flex: 1.2 },
+  action: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Radius.field,
+    backgroundColor: Colors.field,
+  },
+  cutButton: { flex: 2, minHeight: 54, borderRadius: Radius.field },
+});
