@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import type { LaserTask } from '../../hooks/useLaserTask';
+import type { TaskRunner } from '../../hooks/useTask';
 import type { LaserActivity } from '../../laser/laserState';
 import { stopLaser } from '../../store/laser/burnThunks';
 import { selectLaser } from '../../store/slices/laserSlice';
@@ -17,7 +17,7 @@ const MOVING_ACTIVITIES: LaserActivity[] = [
 ];
 
 /** What the laser is doing for `task`, with Stop while the head moves. Null while nothing runs. */
-export function ActivityBar({ task }: { task: LaserTask }) {
+export function ActivityBar({ task }: { task: TaskRunner }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const activity = useAppSelector(

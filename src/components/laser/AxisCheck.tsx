@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LaserProfile } from '../../../schemas/laserProfile';
-import { useAppDispatch } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useTask } from '../../hooks/useTask';
 import { testAxisDirection } from '../../store/laser/motionThunks';
 import { updateLaserProfile } from '../../store/laser/profileThunks';
+import { selectLaser } from '../../store/slices/laserSlice';
 import { Colors } from '../../theme';
 import { AppText, Button, Notice, Row } from '../ui';
 import { ActivityBar } from './ActivityBar';
@@ -45,7 +46,8 @@ interface AxisCheckProps {
 export function AxisCheck({ profile, onClose }: AxisCheckProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const task = useLaserTask();
+  const task = useTask();
+  const hasOrigin = useAppSelector(state => selectLaser(state).hasOrigin);
   const [axisIndex, setAxisIndex] = useState(0);
   const [expectedDirection, setExpectedDirection] = useState<Direction>();
   const [wasCorrected, setWasCorrected] = useState(false);
@@ -88,6 +90,10 @@ export function AxisCheck({ profile, onClose }: AxisCheckProps) {
   return (
     <>
       <AppText color={Colors.textSecondary}>{t('laser.axes.intro')}</AppText>
+      {/* With an origin the move stays on the bed, and sliding the head would falsify it. */}
+      {!hasOrigin && axisIndex === 0 && !expectedDirection && (
+        <Notice message={t('laser.axes.clearEdges')} />
+      )}
       <ActivityBar task={task} />
       <TaskFailureNotice task={task} onNavigate={onClose} isInSetup />
       {expectedDirection ? (

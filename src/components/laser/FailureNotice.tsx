@@ -1,5 +1,5 @@
 import type { Failure } from '../../errors/AppError';
-import type { LaserTask } from '../../hooks/useLaserTask';
+import type { TaskRunner } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { Notice, type Tone } from '../ui';
 import {
@@ -26,7 +26,7 @@ export function FailureNotice({
 
 interface TaskFailureNoticeProps
   extends Omit<FailureActionOptions, 'runTask' | 'onRetry'> {
-  task: LaserTask;
+  task: TaskRunner;
   tone?: Tone;
 }
 

@@ -5,17 +5,69 @@ import type { LaserModel, LaserProfile } from '../../../schemas/laserProfile';
 import { LASER_MODEL_SPECS } from '../../catalog/laserModels';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
-import { describeFailure } from '../../localization/describeError';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   chooseLaserModel,
   updateLaserProfile,
 } from '../../store/laser/profileThunks';
 import { selectLaserProfile } from '../../store/slices/laserProfileSlice';
 import { Colors, Spacing } from '../../theme';
-import { AppText, Button, Notice, Screen } from '../ui';
+import { AppText, Button, Card, Screen, ScreenHeader } from '../ui';
+import { LaserIllustration } from './LaserIllustration';
 import { ModelList } from './ModelList';
 import { BedFields, PowerField } from './profileFields';
+
+interface DetailsStepProps {
+  profile: LaserProfile;
+  onBack(): void;
+  onDone(): void;
+}
+
+function DetailsStep({ profile, onBack, onDone }: DetailsStepProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isNarrow } = useWindowLayout();
+  // Every preset is scaled by the power, so a default must not pass for the user's answer.
+  const [hasChosenPower, setHasChosenPower] = useState(false);
+  const changeProfile = (changes: Partial<LaserProfile>) =>
+    dispatch(updateLaserProfile(changes));
+  useBackHandler(true, onBack);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={LASER_MODEL_SPECS[profile.model].name}
+          onBack={onBack}
+        />
+      }
+      footer={
+        <Button
+          label={t('common.continue')}
+          isDisabled={!hasChosenPower}
+          onPress={onDone}
+        />
+      }
+    >
+      <View style={styles.picture}>
+        <LaserIllustration model={profile.model} size={isNarrow ? 96 : 190} />
+      </View>
+      <Card>
+        <PowerField
+          power={hasChosenPower ? profile.power_w : null}
+          onChange={power_w => {
+            setHasChosenPower(true);
+            changeProfile({ power_w });
+          }}
+        />
+        {profile.model === 'GENERIC' && (
+          <BedFields profile={profile} onChange={changeProfile} />
+        )}
+      </Card>
+    </Screen>
+  );
+}
 
 /** The model choice that follows the safety notice. */
 export function FirstRunSetup() {
@@ -23,39 +75,36 @@ export function FirstRunSetup() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const profile = useAppSelector(selectLaserProfile);
-  const { failure, runTask } = useLaserTask();
-  // Every preset is scaled by the power, so a default must not pass for the user's answer.
-  const [hasChosenPower, setHasChosenPower] = useState(false);
-  const asksForPower =
-    profile !== null && LASER_MODEL_SPECS[profile.model].power_w === null;
-  const isPowerMissing = asksForPower && !hasChosenPower;
+  const [model, setModel] = useState<LaserModel | null>(null);
+  const [isAskingForDetails, setIsAskingForDetails] = useState(false);
+  const openHome = () => navigation.reset({ routes: [{ name: 'Home' }] });
 
-  function selectModel(model: LaserModel) {
-    if (model !== profile?.model) {
-      setHasChosenPower(false);
-      runTask(() => dispatch(chooseLaserModel(model)));
+  async function confirmModel(chosenModel: LaserModel) {
+    await dispatch(chooseLaserModel(chosenModel));
+    if (LASER_MODEL_SPECS[chosenModel].power_w === null) {
+      setIsAskingForDetails(true);
+    } else {
+      openHome();
     }
   }
 
-  function changeProfile(changes: Partial<LaserProfile>) {
-    runTask(() => dispatch(updateLaserProfile(changes)));
+  if (profile && isAskingForDetails) {
+    return (
+      <DetailsStep
+        profile={profile}
+        onBack={() => setIsAskingForDetails(false)}
+        onDone={openHome}
+      />
+    );
   }
-
   return (
     <Screen
       footer={
-        <>
-          {failure && (
-            <Notice tone="danger" message={describeFailure(failure)} />
-          )}
-          <Button
-            label={t(
-              isPowerMissing ? 'laser.setup.choosePower' : 'common.continue',
-            )}
-            isDisabled={!profile || isPowerMissing}
-            onPress={() => navigation.reset({ routes: [{ name: 'Home' }] })}
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          isDisabled={!model}
+          onPress={() => model && confirmModel(model)}
+        />
       }
     >
       <View style={styles.heading}>
@@ -66,26 +115,7 @@ export function FirstRunSetup() {
           {t('laser.setup.firstRunMessage')}
         </AppText>
       </View>
-      <ModelList
-        selectedModel={profile?.model ?? null}
-        onSelect={selectModel}
-        selectedDetails={
-          asksForPower && (
-            <>
-              <PowerField
-                power={hasChosenPower ? profile.power_w : null}
-                onChange={power_w => {
-                  setHasChosenPower(true);
-                  changeProfile({ power_w });
-                }}
-              />
-              {profile.model === 'GENERIC' && (
-                <BedFields profile={profile} onChange={changeProfile} />
-              )}
-            </>
-          )
-        }
-      />
+      <ModelList selectedModel={model} onSelect={setModel} />
     </Screen>
   );
 }
@@ -93,7 +123,8 @@ export function FirstRunSetup() {
 const styles = StyleSheet.create({
   heading: {
     gap: Spacing.sm,
-    paddingTop: Spacing.xl,
+    paddingTop: Spacing.xxl,
     paddingBottom: Spacing.sm,
   },
+  picture: { alignItems: 'center' },
 });

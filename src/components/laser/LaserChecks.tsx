@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
-import type { LaserTask } from '../../hooks/useLaserTask';
+import type { TaskRunner } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { describeSize } from '../../localization/measurements';
 import {
@@ -16,7 +16,7 @@ import { MaxSNotice } from './MaxSNotice';
 import type { ProfileFieldsProps } from './profileFields';
 
 interface LaserChecksProps extends Pick<ProfileFieldsProps, 'onChange'> {
-  runTask: LaserTask['runTask'];
+  runTask: TaskRunner['runTask'];
 }
 
 /** What the connected laser reports that needs the user's attention. */

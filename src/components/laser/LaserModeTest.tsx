@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { homeLaser, runLaserModeTest } from '../../store/laser/motionThunks';
 import { updateLaserProfile } from '../../store/laser/profileThunks';
 import { selectLaser } from '../../store/slices/laserSlice';
@@ -49,7 +49,7 @@ function Instructions({ isBusy, onStart }: InstructionsProps) {
 export function LaserModeTest({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const task = useLaserTask();
+  const task = useTask();
   const { hasOrigin, firmware } = useAppSelector(selectLaser);
   const [stage, setStage] = useState<Stage>('instructions');
 

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LASER_MODELS, type LaserModel } from '../../../schemas/laserProfile';
@@ -10,16 +9,10 @@ import { LaserIllustration } from './LaserIllustration';
 
 interface ModelListProps {
   selectedModel: LaserModel | null;
-  /** Shown inside the selected option. */
-  selectedDetails?: ReactNode;
   onSelect(model: LaserModel): void;
 }
 
-export function ModelList({
-  selectedModel,
-  selectedDetails,
-  onSelect,
-}: ModelListProps) {
+export function ModelList({ selectedModel, onSelect }: ModelListProps) {
   const { t } = useTranslation();
 
   function describeModel(model: LaserModel): string {
@@ -42,34 +35,27 @@ export function ModelList({
         const isSelected = model === selectedModel;
         const { name } = LASER_MODEL_SPECS[model];
         return (
-          <View
+          <Touchable
             key={model}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onSelect(model)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Touchable
-              role="radio"
-              aria-label={name}
-              aria-checked={isSelected}
-              onPress={() => onSelect(model)}
-              style={styles.row}
-            >
-              <ListRow
-                title={name}
-                subtitle={describeModel(model)}
-                leading={<LaserIllustration model={model} size={54} />}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={26}
-                    color={isSelected ? Colors.primary : Colors.borderStrong}
-                  />
-                }
-              />
-            </Touchable>
-            {isSelected && selectedDetails && (
-              <View style={styles.details}>{selectedDetails}</View>
-            )}
-          </View>
+            <ListRow
+              title={name}
+              subtitle={describeModel(model)}
+              leading={<LaserIllustration model={model} size={54} />}
+              trailing={
+                <Icon
+                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                  size={26}
+                  color={isSelected ? Colors.primary : Colors.borderStrong}
+                />
+              }
+            />
+          </Touchable>
         );
       })}
     </View>
@@ -79,6 +65,8 @@ export function ModelList({
 const styles = StyleSheet.create({
   list: { gap: Spacing.sm },
   option: {
+    paddingVertical: Spacing.sm,
+    paddingHorizontal: Spacing.md,
     borderRadius: Radius.card,
     borderWidth: 1.5,
     borderColor: Colors.border,
@@ -88,6 +76,4 @@ const styles = StyleSheet.create({
     borderColor: Colors.primary,
     backgroundColor: Colors.white,
   },
-  row: { paddingVertical: Spacing.sm, paddingHorizontal: Spacing.md },
-  details: { gap: Spacing.md, padding: Spacing.md, paddingTop: 0 },
 });

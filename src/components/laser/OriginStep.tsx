@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import type { LaserTask } from '../../hooks/useLaserTask';
+import type { TaskRunner } from '../../hooks/useTask';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { setOriginAtHead, unlockLaser } from '../../store/laser/motionThunks';
 import { selectLaser } from '../../store/slices/laserSlice';
@@ -62,7 +62,7 @@ function OriginDiagram({ height }: { height: number }) {
 }
 
 interface OriginStepProps {
-  task: LaserTask;
+  task: TaskRunner;
   onOriginSet?: () => void;
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../errors/AppError';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import type { LaserTask } from '../../hooks/useLaserTask';
+import type { TaskRunner } from '../../hooks/useTask';
 import { useServices } from '../../hooks/useServices';
 import { getNextStep } from '../../laser/firmwareCodes';
 import { joinLaserWifi } from '../../store/laser/connectionThunks';
@@ -16,7 +16,7 @@ import { selectLaser } from '../../store/slices/laserSlice';
 import type { ButtonProps } from '../ui';
 
 export interface FailureActionOptions {
-  runTask: LaserTask['runTask'];
+  runTask: TaskRunner['runTask'];
   /** Omitted where the screen's own main button repeats the action. */
   onRetry?: () => void;
   /** Closes the sheet that shows the failure, which would cover the next screen. */

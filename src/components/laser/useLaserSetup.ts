@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LaserModel, LaserProfile } from '../../../schemas/laserProfile';
 import { useAppDispatch } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import {
   connectLaser,
   joinLaserWifi,
@@ -17,7 +17,7 @@ import {
 /** The actions of Laser setup. They share one task, so the screen shows one failure at a time. */
 export function useLaserSetup() {
   const dispatch = useAppDispatch();
-  const task = useLaserTask();
+  const task = useTask();
   const { runTask } = task;
   const [password, setPassword] = useState('');
   // The tap on Join is also what commits a field, so joining waits for that edit to be stored.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import type { ForeignJob } from '../../laser/laserState';
 import { DarkColors } from '../../theme';
 import { Icon } from '../ui';
@@ -16,7 +16,7 @@ interface ForeignJobMonitorProps {
 /** A job from the laser's own panel or another app, of which only the name and progress are known. */
 export function ForeignJobMonitor({ job, status }: ForeignJobMonitorProps) {
   const { t } = useTranslation();
-  const task = useLaserTask();
+  const task = useTask();
   const isLinkLost = status === 'linkLost';
   return (
     <MonitorFrame

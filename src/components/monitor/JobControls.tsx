@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isJobPreparing } from '../../../schemas/burnJob';
 import { useAppDispatch } from '../../hooks/store';
-import { useLaserTask, type LaserTask } from '../../hooks/useLaserTask';
+import { useTask, type TaskRunner } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import {
   abandonBurn,
@@ -49,7 +49,7 @@ export function LinkLostNotice() {
 function LinkLostControls() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const task = useLaserTask();
+  const task = useTask();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
@@ -127,7 +127,7 @@ function CancelButton({ onPress }: ControlProps) {
 
 interface JobControlsProps {
   status: MonitorStatus;
-  task: LaserTask;
+  task: TaskRunner;
 }
 
 /** Stop asks no question: it is the control for a fire. */

@@ -5,7 +5,7 @@ import {
 } from '../../../schemas/burnJob';
 import { canCut } from '../../engine/material/materialSettings';
 import { useArtwork } from '../../hooks/useArtwork';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { BurnFlowSheet } from '../preview/BurnFlowSheet';
 import { listOperations } from '../preview/listOperations';
@@ -31,7 +31,7 @@ interface JobFooterProps extends OwnJobMonitorProps {
 
 /** Holds the controls' task across the job's end, since a Stop can fail after the job is marked stopped. */
 function JobFooter({ job, status, hasCuts, flow }: JobFooterProps) {
-  const task = useLaserTask();
+  const task = useTask();
   if (isJobActive(job.state)) {
     return <JobControls status={status} task={task} />;
   }

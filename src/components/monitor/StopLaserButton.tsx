@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { stopLaser } from '../../store/laser/burnThunks';
 import { selectLaser } from '../../store/slices/laserSlice';
@@ -11,7 +11,7 @@ import { selectHasRunningJob } from './monitorStatus';
 export function StopLaserButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { failure, runTask } = useLaserTask();
+  const { failure, runTask } = useTask();
   const isLaserWorking = useAppSelector(
     state => selectHasRunningJob(state) || selectLaser(state).activity !== null,
   );

@@ -33,7 +33,7 @@ function scatterSubpaths(
   ).join('');
 }
 
-/** Short segments within `spreadRad` of the X axis. */
+/** Segments centred on their point, within `spreadRad` of the X axis. */
 export function createDashes(
   area: TextureArea,
   density: number,
@@ -43,10 +43,9 @@ export function createDashes(
   return scatterSubpaths(area, density, () => {
     const length = area.random(0.3, 1) * maxLength;
     const angle = area.random(-spreadRad, spreadRad);
-    return `l${formatPoint(
-      length * Math.cos(angle),
-      length * Math.sin(angle),
-    )}`;
+    const x = length * Math.cos(angle);
+    const y = length * Math.sin(angle);
+    return `m${formatPoint(-x / 2, -y / 2)}l${formatPoint(x, y)}`;
   });
 }
 

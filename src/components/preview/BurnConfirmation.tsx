@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BurnSubject } from '../../../schemas/burnJob';
 import type { MaterialPreset } from '../../../schemas/material';
-import { BASE_MATERIALS } from '../../catalog/materials';
 import {
   canCut,
   getJobSettings,
@@ -17,6 +16,7 @@ import { selectDesignMaterial } from '../../store/slices/materialsSlice';
 import { Colors, Radius, Spacing } from '../../theme';
 import { Checklist } from '../laser/Checklist';
 import { useArmingDelay } from '../laser/useArmingDelay';
+import { HazardNotice } from '../materials/HazardNotice';
 import { ResolvedPieceView } from '../piece/PieceView';
 import { AppText, Checkbox, Notice, Row } from '../ui';
 import { BurnActions } from './BurnActions';
@@ -107,7 +107,6 @@ export function BurnConfirmation({
     );
   }
 
-  const { hazard } = BASE_MATERIALS[preset.baseMaterialId];
   const isFireRisk = !subject.isCutsOnly && hasFireRisk(preset, subject.design);
   const placementCheck = t(
     subject.isCutsOnly
@@ -129,9 +128,7 @@ export function BurnConfirmation({
           { icon: 'eye-outline', text: t('burn.confirm.checkStay') },
         ]}
       />
-      {hazard && (
-        <Notice tone="warning" message={t(`materials.hazards.${hazard}`)} />
-      )}
+      <HazardNotice baseMaterialId={preset.baseMaterialId} />
       {mustKeepAppOpen && (
         <Notice
           tone="warning"

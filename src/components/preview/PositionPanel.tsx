@@ -12,7 +12,7 @@ import { isInsideBed } from '../../engine/toolpath/checkJob';
 import { hasErrorCode } from '../../errors/AppError';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import type { Piece } from '../../hooks/useArtwork';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatNumber } from '../../localization/numbers';
 import {
@@ -50,7 +50,7 @@ export function PositionPanel({
   const { width } = useWindowLayout();
   const machine = useAppSelector(selectMachine);
   const laser = useAppSelector(selectLaser);
-  const task = useLaserTask();
+  const task = useTask();
   const [stepMm, setStepMm] = useState(10);
   const [isOriginStepOpen, setIsOriginStepOpen] = useState(false);
   const [isPlacementRefused, setIsPlacementRefused] = useState(false);

@@ -3,7 +3,7 @@ import type { BurnSubject } from '../../../schemas/burnJob';
 import { hasErrorCode } from '../../errors/AppError';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppStore } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { useProGate } from '../../hooks/useProGate';
 import { hasProObjects } from '../../store/account/proGate';
 import { startBurn } from '../../store/laser/burnThunks';
@@ -31,7 +31,7 @@ export function useBurnFlow() {
   const store = useAppStore();
   const navigation = useAppNavigation();
   const { runWithPro } = useProGate();
-  const task = useLaserTask();
+  const task = useTask();
   const [sheet, setSheet] = useState<SheetState>({ isOpen: false });
 
   /** The steps stay as they are, so that the sheet keeps its content while it slides away. */

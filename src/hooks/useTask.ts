@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { hasErrorCode, toFailure, type Failure } from '../errors/AppError';
 
-export type Task = () => unknown;
+type Task = () => unknown;
 
-export interface LaserTask {
+export interface TaskRunner {
   /** Why the last task failed; null once another starts. */
   failure: Failure | null;
   isRunning: boolean;
@@ -14,8 +14,8 @@ export interface LaserTask {
   clearFailure(): void;
 }
 
-/** Runs the user's laser actions for one screen or sheet, and keeps the last failure for display. */
-export function useLaserTask(): LaserTask {
+/** Runs the user's actions for one screen or sheet, and keeps the last failure for display. */
+export function useTask(): TaskRunner {
   const [failed, setFailed] = useState<{ failure: Failure; retry?: Task }>();
   const [runningCount, setRunningCount] = useState(0);
 
