@@ -38,7 +38,7 @@ export async function loadMask(
   const image = await imageCodec.decodeFile(maskUri ?? imageUri, maxSidePx);
   const { width, height } = image;
   const values = maskUri
-    ? convertToToneImage(image).tones
+    ? (await convertToToneImage(image)).tones
     : new Uint8Array(width * height).fill(255);
   return { width, height, values };
 }

@@ -58,8 +58,13 @@ export function useMarkImages(
     const controller = new AbortController();
 
     // A superseded proxy is still shown when nothing newer is, or a fast drag would show none.
-    async function showPreview({ coverage, transform }: MarkPreview) {
+    async function showPreview(pendingPreview: Promise<MarkPreview | null>) {
       const index = ++counters.requested;
+      const preview = await pendingPreview;
+      if (!preview) {
+        return;
+      }
+      const { coverage, transform } = preview;
       const pixels = paintMarks(coverage, markColor);
       const displayImage = await imageCodec.createDisplayImage(pixels);
       if (index <= counters.shown) {
@@ -72,16 +77,12 @@ export function useMarkImages(
       setImages(previous => [...previous.slice(-1), image]);
     }
 
-    async function showBurnPreview() {
-      const preview = await createBurnPreview(
-        stableLayer,
-        getBitmapPitchMm(stableLayer, lineIntervalMm),
-        maxSidePx,
-        { signal: controller.signal },
+    function showBurnPreview() {
+      const pitchMm = getBitmapPitchMm(stableLayer, lineIntervalMm);
+      const { signal } = controller;
+      return showPreview(
+        createBurnPreview(stableLayer, pitchMm, maxSidePx, { signal }),
       );
-      if (preview) {
-        await showPreview(preview);
-      }
     }
 
     // The last image stays on screen after a failure, and the next change tries again.

@@ -26,7 +26,7 @@ export function getBitmapPitchMm(
 }
 
 /** Keeps the marks inside the bounds of `hull`: whole cells along a row, and row centres across. */
-function calculateGrid(hull: Coordinates, pitchMm: number): RasterGrid {
+export function calculateGrid(hull: Coordinates, pitchMm: number): RasterGrid {
   const bounds = calculateBounds([hull]);
   if (!bounds) {
     return {

@@ -4,6 +4,7 @@ import {
   resizePlane,
   type RowSampler,
 } from './resample';
+import type { DensityPlane } from './toneCurve';
 import type { PixelSize, Plane, RasterGrid } from './types';
 
 const AXIS_TOLERANCE = 1e-9;
@@ -64,18 +65,20 @@ function createRotatedSampler(plane: Plane, cellToPixel: Matrix): RowSampler {
 
 /** `cellToPixel` maps grid coordinates, in cells from the first one, to those of `plane`. */
 export function createGridSampler(
-  plane: Plane,
+  plane: DensityPlane,
   cellToPixel: Matrix,
   grid: RasterGrid,
 ): RowSampler {
   const [a, b, c, d, e, f] = cellToPixel;
   if (Math.abs(b) > AXIS_TOLERANCE || Math.abs(c) > AXIS_TOLERANCE) {
+    plane.fillRows(0, plane.height);
     return createRotatedSampler(plane, cellToPixel);
   }
   return createSeparableSampler(
     plane,
     { start: e, step: a, count: grid.columnCount },
     { start: f, step: d, count: grid.rowCount },
+    plane.fillRows,
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ImageObject } from '../../../schemas/designObject';
-import type { ArtworkLoaders } from '../artwork/types';
+import type { ArtworkLoaders, BitmapLayer } from '../artwork/types';
+import { forEachRow, getRow } from './forEachRow';
 import { MAX_SHARP_PIXEL_MM } from './limits';
-import { hasMarks } from './markPreview';
 import { loadSourceImage, resolveImageLayer } from './resolveImageLayer';
+import { createDensityPlane } from './toneCurve';
 import { measureCrop } from './toneImage';
 import type { PixelSize } from './types';
 
@@ -13,6 +14,21 @@ export interface ImageReport {
   maxSharpWidthMm: number | null;
   hasVisiblePixels: boolean;
   hasMarks: boolean;
+}
+
+async function hasMarks(layer: BitmapLayer): Promise<boolean> {
+  const { width, height, values, fillRows } = createDensityPlane(
+    layer.image,
+    layer,
+  );
+  let isMarked = false;
+  await forEachRow(height, y => {
+    if (!isMarked) {
+      fillRows(y, y + 1);
+      isMarked = getRow(values, width, y).some(density => density > 0);
+    }
+  });
+  return isMarked;
 }
 
 /** Returns what the user should know about `object` before burning it. */
@@ -35,6 +51,6 @@ export async function createImageReport(
         ? (object.w_mm * MAX_SHARP_PIXEL_MM) / pixelMm
         : null,
     hasVisiblePixels: layer.hull.length > 0,
-    hasMarks: hasMarks(layer),
+    hasMarks: await hasMarks(layer),
   };
 }

@@ -1,5 +1,5 @@
-import { createTimeSlicer, type TimeSlicer } from '../task';
-import { blurPlane } from './boxBlur';
+import { createBlurReader } from './boxBlur';
+import { forEachRow, getRow } from './forEachRow';
 import {
   applyLookupTable,
   compensateDotGain,
@@ -22,7 +22,7 @@ const EQUALIZATION_WEIGHT = 0.7;
 const SHARPEN_AMOUNT = 0.9;
 /** Differences up to this are sensor noise, and are not sharpened. */
 const SHARPEN_THRESHOLD = 2;
-const HISTOGRAM_STRIDE = 2;
+const HISTOGRAM_SAMPLE_COUNT = 100000;
 
 /** Counts the visible tones of a window, given in fractions of the image's size. */
 function countTones(
@@ -32,12 +32,13 @@ function countTones(
   size: number,
 ): Float64Array {
   const counts = new Float64Array(256);
+  const stride = Math.ceil(Math.sqrt(tones.length / HISTOGRAM_SAMPLE_COUNT));
   const firstX = Math.floor(left * width);
   const endX = Math.ceil((left + size) * width);
   const endY = Math.ceil((top + size) * height);
-  for (let y = Math.floor(top * height); y < endY; y += HISTOGRAM_STRIDE) {
+  for (let y = Math.floor(top * height); y < endY; y += stride) {
     const endIndex = y * width + endX;
-    for (let i = y * width + firstX; i < endIndex; i += HISTOGRAM_STRIDE) {
+    for (let i = y * width + firstX; i < endIndex; i += stride) {
       if (!alphas || alphas[i] > 127) {
         counts[tones[i]]++;
       }
@@ -55,7 +56,8 @@ function findPercentile(counts: Float64Array, fraction: number): number {
   return counts.findIndex(count => (remaining -= count) <= 0) / 255;
 }
 
-function stretchLevels(image: ToneImage): ToneImage {
+async function stretchLevels(image: ToneImage): Promise<ToneImage> {
+  const { width, height, tones } = image;
   const counts = countTones(image, 0, 0, 1);
   const darkest = findPercentile(counts, LEVELS_CLIP_FRACTION);
   const lightest = findPercentile(counts, 1 - LEVELS_CLIP_FRACTION);
@@ -64,7 +66,15 @@ function stretchLevels(image: ToneImage): ToneImage {
   const unusedRange = 1 - (lightest - darkest);
   const black = unusedRange > 0 ? (darkest * (1 - range)) / unusedRange : 0;
   const table = createLookupTable(tone => (tone - black) / range);
-  return { ...image, tones: applyLookupTable(image.tones, table) };
+  const stretched = new Uint8Array(tones.length);
+  await forEachRow(height, y =>
+    applyLookupTable(
+      getRow(tones, width, y),
+      table,
+      getRow(stretched, width, y),
+    ),
+  );
+  return { ...image, tones: stretched };
 }
 
 /** Contrast-limited histogram equalisation. Black stays black and white stays white. */
@@ -90,10 +100,7 @@ function locateInTiles(index: number, count: number): number {
 }
 
 /** Equalises each region separately, which is what opens up a dark coat or a backlit face. */
-async function equalizeLocally(
-  image: ToneImage,
-  slicer: TimeSlicer,
-): Promise<ToneImage> {
+async function equalizeLocally(image: ToneImage): Promise<ToneImage> {
   const { width, height, tones } = image;
   const tables = new Uint8Array(TILE_COUNT * TILE_COUNT * 256);
   for (let tile = 0; tile < TILE_COUNT * TILE_COUNT; tile++) {
@@ -107,19 +114,15 @@ async function equalizeLocally(
   );
   const rowTables = new Float64Array(TILE_COUNT * 256);
   const equalized = new Uint8Array(tones.length);
-  for (let y = 0; y < height; y++) {
+  await forEachRow(height, y => {
     blendTileRows(tables, locateInTiles(y, height), rowTables);
-    const offset = y * width;
     equalizeRow(
-      tones.subarray(offset),
+      getRow(tones, width, y),
       rowTables,
       columnPositions,
-      equalized.subarray(offset),
+      getRow(equalized, width, y),
     );
-    if (slicer.isDue()) {
-      await slicer.yieldToUi();
-    }
-  }
+  });
   return { ...image, tones: equalized };
 }
 
@@ -154,28 +157,25 @@ function equalizeRow(
   }
 }
 
-/** Unsharp masking, followed by the dot gain compensation. */
-function sharpenTones(
-  tones: Uint8Array,
-  blurred: Uint8Array,
-  isInverted: boolean,
-): Uint8Array {
-  const gainTable = createLookupTable(tone =>
-    isInverted ? compensateDotGain(tone) : 1 - compensateDotGain(1 - tone),
-  );
-  const boosts = Int16Array.from({ length: 511 }, (_, index) => {
-    const excess = Math.max(0, Math.abs(index - 255) - SHARPEN_THRESHOLD);
-    return Math.sign(index - 255) * excess * SHARPEN_AMOUNT;
-  });
-  const count = tones.length;
-  const sharpened = new Uint8Array(count);
-  for (let index = 0; index < count; index++) {
-    const tone = tones[index];
-    const boosted = tone + boosts[tone - blurred[index] + 255];
-    sharpened[index] =
-      boosted <= 0 ? 0 : boosted >= 255 ? 255 : gainTable[boosted];
+/** What to add to a tone, by its difference from the blurred tone plus 255. */
+const SHARPEN_BOOSTS = Int16Array.from({ length: 511 }, (_, index) => {
+  const excess = Math.max(0, Math.abs(index - 255) - SHARPEN_THRESHOLD);
+  return Math.sign(index - 255) * excess * SHARPEN_AMOUNT;
+});
+
+/** Unsharp masking. `output` holds the blurred row on entry. */
+function sharpenRow(
+  row: Uint8Array,
+  gainTable: Uint8Array,
+  output: Uint8Array,
+): void {
+  const boosts = SHARPEN_BOOSTS;
+  const count = row.length;
+  for (let x = 0; x < count; x++) {
+    const tone = row[x];
+    const boosted = tone + boosts[tone - output[x] + 255];
+    output[x] = boosted <= 0 ? 0 : boosted >= 255 ? 255 : gainTable[boosted];
   }
-  return sharpened;
 }
 
 /** Levels, local contrast, sharpening and dot gain compensation. Only visible pixels set the levels. */
@@ -183,10 +183,21 @@ export async function prepareForLaser(
   image: ToneImage,
   { sharpenRadiusPx, isInverted }: LaserReadyOptions,
 ): Promise<ToneImage> {
-  const slicer = createTimeSlicer();
-  const equalized = await equalizeLocally(stretchLevels(image), slicer);
-  const { width, height, tones } = equalized;
-  const blurred = blurPlane({ width, height, values: tones }, sharpenRadiusPx);
-  await slicer.yieldToUi();
-  return { ...image, tones: sharpenTones(tones, blurred.values, isInverted) };
+  const { width, height, tones } = await equalizeLocally(
+    await stretchLevels(image),
+  );
+  const readBlurredRow = createBlurReader(
+    { width, height, values: tones },
+    sharpenRadiusPx,
+  );
+  const gainTable = createLookupTable(tone =>
+    isInverted ? compensateDotGain(tone) : 1 - compensateDotGain(1 - tone),
+  );
+  const prepared = new Uint8Array(tones.length);
+  await forEachRow(height, y => {
+    const output = getRow(prepared, width, y);
+    readBlurredRow(output);
+    sharpenRow(getRow(tones, width, y), gainTable, output);
+  });
+  return { ...image, tones: prepared };
 }

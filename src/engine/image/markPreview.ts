@@ -3,6 +3,7 @@ import { createScale, multiplyMatrices } from '../geometry/matrix';
 import type { Matrix } from '../geometry/types';
 import { createTimeSlicer, type TaskOptions } from '../task';
 import { createBitmapRowReader, getGridMatrix } from './bitmapRowReader';
+import { forEachRow, getRow } from './forEachRow';
 import { limitSize, resizeToneImage } from './resample';
 import { applyDotGain, createDensityPlane } from './toneCurve';
 import { applyPalette } from './toneImage';
@@ -19,17 +20,22 @@ const PROXY_SIDE_PX = 400;
 /** Single dots would beat against the screen's pixels when the preview is scaled. */
 const MIN_BLOCK_SIZE = 2;
 
-const proxiesByImage = new WeakMap<ToneImage, ToneImage>();
+const proxiesByImage = new WeakMap<ToneImage, Promise<ToneImage>>();
 
 /** Returns the expected coverage of a reduced image, quickly enough to follow a slider. */
-export function createProxyPreview(layer: BitmapLayer): MarkPreview {
+export async function createProxyPreview(
+  layer: BitmapLayer,
+): Promise<MarkPreview> {
   const { image } = layer;
-  const proxy =
+  const pendingProxy =
     proxiesByImage.get(image) ??
     resizeToneImage(image, limitSize(image, PROXY_SIDE_PX));
-  proxiesByImage.set(image, proxy);
+  proxiesByImage.set(image, pendingProxy);
+  const proxy = await pendingProxy;
+  const coverage = createDensityPlane(proxy, layer);
+  coverage.fillRows(0, proxy.height);
   return {
-    coverage: createDensityPlane(proxy, layer),
+    coverage,
     transform: multiplyMatrices(
       layer.transform,
       createScale(image.width / proxy.width, image.height / proxy.height),
@@ -86,19 +92,19 @@ export async function createBurnPreview(
   const levels = new Uint8Array(grid.columnCount);
   const columnSums = new Uint16Array(width * blockSize);
   const scale = 255 / (maxLevel * blockSize ** 2);
-  for (let row = 1; row <= grid.rowCount; row++) {
-    readNextRow(levels);
-    addRow(columnSums, levels);
-    if (row % blockSize === 0 || row === grid.rowCount) {
-      const end = Math.ceil(row / blockSize) * width;
-      const output = values.subarray(end - width, end);
-      averageBlocks(columnSums, blockSize, scale, output);
-      columnSums.fill(0);
-    }
-    if (slicer.isDue()) {
-      await slicer.yieldToUi(row / grid.rowCount);
-    }
-  }
+  await forEachRow(
+    grid.rowCount,
+    y => {
+      readNextRow(levels);
+      addRow(columnSums, levels);
+      if ((y + 1) % blockSize === 0 || y + 1 === grid.rowCount) {
+        const output = getRow(values, width, Math.floor(y / blockSize));
+        averageBlocks(columnSums, blockSize, scale, output);
+        columnSums.fill(0);
+      }
+    },
+    slicer,
+  );
   return {
     coverage: { width, height, values },
     transform: multiplyMatrices(getGridMatrix(grid), createScale(blockSize)),
@@ -115,8 +121,4 @@ export function paintMarks(coverage: Plane, markColor: string): RgbaImage {
     return red | (green << 8) | (blue << 16) | (alpha << 24);
   });
   return applyPalette(coverage, palette);
-}
-
-export function hasMarks(layer: BitmapLayer): boolean {
-  return createProxyPreview(layer).coverage.values.some(value => value > 0);
 }

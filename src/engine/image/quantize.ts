@@ -1,4 +1,5 @@
 import type { PhotoMode } from '../../../schemas/designObject';
+import { applyLookupTable } from './toneCurve';
 
 /** More levels lengthen the file and starve the planner, and the material cannot show them. */
 const SHADING_MAX_LEVEL = 31;
@@ -69,19 +70,14 @@ const SHADING_LEVELS = Uint8Array.from({ length: 256 }, (_, density) =>
   Math.round((density * SHADING_MAX_LEVEL) / 255),
 );
 
-function shadeRow(row: Uint8Array): void {
-  const levels = SHADING_LEVELS;
-  const count = row.length;
-  for (let x = 0; x < count; x++) {
-    row[x] = levels[row[x]];
-  }
-}
-
 export function createQuantizer(
   mode: PhotoMode,
   columnCount: number,
 ): Quantizer {
   return mode === 'dots'
     ? createDotQuantizer(columnCount)
-    : { maxLevel: SHADING_MAX_LEVEL, quantizeRow: shadeRow };
+    : {
+        maxLevel: SHADING_MAX_LEVEL,
+        quantizeRow: row => applyLookupTable(row, SHADING_LEVELS, row),
+      };
 }

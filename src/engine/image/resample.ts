@@ -1,3 +1,4 @@
+import { forEachRow, getRow } from './forEachRow';
 import type { PixelSize, Plane, ToneImage } from './types';
 
 /** Output sample `i` is centred on the source coordinate `start + (i + 0.5) · step`. */
@@ -95,46 +96,59 @@ function blendColumns(
   }
 }
 
+/** `fillRows` is told which rows of `plane` are about to be read, so that it can compute them late. */
 export function createSeparableSampler(
   plane: Plane,
   columns: AxisMapping,
   rows: AxisMapping,
+  fillRows?: (firstY: number, endY: number) => void,
 ): RowSampler {
   const columnFilter = createAxisFilter(columns, plane.width);
   const rowFilter = createAxisFilter(rows, plane.height);
   const blended = new Float64Array(plane.width);
   return (rowIndex, output) => {
+    const firstY = rowFilter.firstIndices[rowIndex];
+    fillRows?.(firstY, firstY + rowFilter.tapCount);
     blendRows(plane, rowFilter, rowIndex, blended);
     blendColumns(blended, columnFilter, output);
   };
 }
 
-export function resizePlane(plane: Plane, { width, height }: PixelSize): Plane {
-  if (width === plane.width && height === plane.height) {
-    return plane;
-  }
-  const sampleRow = createSeparableSampler(
+function createResizeSampler(plane: Plane, { width, height }: PixelSize) {
+  return createSeparableSampler(
     plane,
     { start: 0, step: plane.width / width, count: width },
     { start: 0, step: plane.height / height, count: height },
   );
+}
+
+export function resizePlane(plane: Plane, size: PixelSize): Plane {
+  const { width, height } = size;
+  if (width === plane.width && height === plane.height) {
+    return plane;
+  }
+  const sampleRow = createResizeSampler(plane, size);
   const values = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
-    sampleRow(y, values.subarray(y * width));
+    sampleRow(y, getRow(values, width, y));
   }
   return { width, height, values };
 }
 
-export function resizeToneImage(image: ToneImage, size: PixelSize): ToneImage {
-  const resizeValues = (values: Uint8Array) =>
-    resizePlane({ width: image.width, height: image.height, values }, size)
-      .values;
-  return {
-    width: size.width,
-    height: size.height,
-    tones: resizeValues(image.tones),
-    alphas: image.alphas && resizeValues(image.alphas),
-  };
+export async function resizeToneImage(
+  image: ToneImage,
+  size: PixelSize,
+): Promise<ToneImage> {
+  const { width, height } = size;
+  async function resizeValues(values: Uint8Array) {
+    const sampleRow = createResizeSampler({ ...image, values }, size);
+    const resized = new Uint8Array(width * height);
+    await forEachRow(height, y => sampleRow(y, getRow(resized, width, y)));
+    return resized;
+  }
+  const tones = await resizeValues(image.tones);
+  const alphas = image.alphas && (await resizeValues(image.alphas));
+  return { width, height, tones, alphas };
 }
 
 /** Returns `size` reduced in proportion so that neither side exceeds `maxSidePx`. */

@@ -31,7 +31,7 @@ interface OutlinedImage {
 /** The default pitch of each mode. A finer line interval does not make the beam finer. */
 const DETAIL_MM = { dots: 0.1, shading: 0.08 };
 /** Sizes are rounded up to this step, so that resizing an object rarely decodes again. */
-const DECODE_STEP_PX = 512;
+const DECODE_STEP_PX = 256;
 const SHARPEN_RADIUS_DOTS = 3;
 
 export function isImageInverted(
@@ -100,7 +100,7 @@ async function loadCroppedImage(
   const minSidePx = chooseSidePx(object, object.w_mm) / 2;
   return clipToEllipse(
     image.width < minSidePx
-      ? resizeToneImage(image, { width: minSidePx, height: minSidePx })
+      ? await resizeToneImage(image, { width: minSidePx, height: minSidePx })
       : image,
   );
 }

@@ -1,4 +1,5 @@
 import type { BitmapLayer } from '../artwork/types';
+import { getRow } from './forEachRow';
 import type { Plane, ToneImage } from './types';
 
 export type ToneSettings = Pick<
@@ -39,13 +40,12 @@ export function createLookupTable(
 export function applyLookupTable(
   values: Uint8Array,
   table: Uint8Array,
-): Uint8Array {
-  const count = values.length;
-  const mapped = new Uint8Array(count);
+  output: Uint8Array,
+): void {
+  const count = output.length;
   for (let index = 0; index < count; index++) {
-    mapped[index] = table[values[index]];
+    output[index] = table[values[index]];
   }
-  return mapped;
 }
 
 /** Brightness is a gamma, so that a white background stays unburnt when a photo is darkened. */
@@ -63,20 +63,40 @@ function createDensityTable({
   return table.map(density => (density <= NOISE_LEVEL ? 0 : density));
 }
 
-/** Returns how much of each pixel is to be marked, from 0 (nothing) to 255 (solid). */
+function applyAlphas(densities: Uint8Array, alphas: Uint8Array): void {
+  const count = densities.length;
+  for (let index = 0; index < count; index++) {
+    const alpha = alphas[index];
+    if (alpha !== 255) {
+      densities[index] = (densities[index] * alpha) / 255;
+    }
+  }
+}
+
+/** How much of each pixel is to be marked, from 0 (nothing) to 255 (solid). */
+export interface DensityPlane extends Plane {
+  /** Computes these rows of `values`, unless it already has. Doing all at once would stall the UI. */
+  fillRows(firstY: number, endY: number): void;
+}
+
 export function createDensityPlane(
   { width, height, tones, alphas }: ToneImage,
   settings: ToneSettings,
-): Plane {
-  const values = applyLookupTable(tones, createDensityTable(settings));
-  if (alphas) {
-    const count = values.length;
-    for (let index = 0; index < count; index++) {
-      const alpha = alphas[index];
-      if (alpha !== 255) {
-        values[index] = (values[index] * alpha) / 255;
+): DensityPlane {
+  const table = createDensityTable(settings);
+  const values = new Uint8Array(tones.length);
+  const isRowFilled = new Uint8Array(height);
+  function fillRows(firstY: number, endY: number) {
+    for (let y = firstY; y < endY; y++) {
+      if (!isRowFilled[y]) {
+        isRowFilled[y] = 1;
+        const row = getRow(values, width, y);
+        applyLookupTable(getRow(tones, width, y), table, row);
+        if (alphas) {
+          applyAlphas(row, getRow(alphas, width, y));
+        }
       }
     }
   }
-  return { width, height, values };
+  return { width, height, values, fillRows };
 }

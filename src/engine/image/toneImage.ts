@@ -1,4 +1,5 @@
 import type { ImageObject } from '../../../schemas/designObject';
+import { forEachRow, getRow } from './forEachRow';
 import type { PixelSize, Plane, RgbaImage, ToneImage } from './types';
 
 export type Crop = ImageObject['payload']['crop'];
@@ -31,25 +32,43 @@ export function hasTransparency(image: RgbaImage): boolean {
   return false;
 }
 
-export function convertToToneImage(image: RgbaImage): ToneImage {
-  const words = getPixelWords(image);
-  const count = words.length;
-  const tones = new Uint8Array(count);
-  let alphas: Uint8Array | null = null;
-  for (let index = 0; index < count; index++) {
-    const word = words[index];
+/** Returns whether every pixel of the row is opaque. */
+function convertRow(words: Uint32Array, tones: Uint8Array): boolean {
+  const count = tones.length;
+  let commonBits = -1;
+  for (let x = 0; x < count; x++) {
+    const word = words[x];
+    commonBits &= word;
     // Rec. 601 luma, with weights that sum to 256.
-    tones[index] =
+    tones[x] =
       ((word & 255) * 77 +
         ((word >> 8) & 255) * 150 +
         ((word >> 16) & 255) * 29) >>
       8;
-    if (word < MIN_OPAQUE_WORD) {
-      alphas ??= new Uint8Array(count).fill(255);
-      alphas[index] = word >>> 24;
-    }
   }
-  return { width: image.width, height: image.height, tones, alphas };
+  return commonBits >>> 24 === 255;
+}
+
+function copyAlphas(words: Uint32Array, alphas: Uint8Array): void {
+  const count = alphas.length;
+  for (let x = 0; x < count; x++) {
+    alphas[x] = words[x] >>> 24;
+  }
+}
+
+export async function convertToToneImage(image: RgbaImage): Promise<ToneImage> {
+  const { width, height } = image;
+  const words = getPixelWords(image);
+  const tones = new Uint8Array(words.length);
+  let alphas: Uint8Array | null = null;
+  await forEachRow(height, y => {
+    const rowWords = words.subarray(y * width);
+    if (!convertRow(rowWords, getRow(tones, width, y))) {
+      alphas ??= new Uint8Array(words.length).fill(255);
+      copyAlphas(rowWords, getRow(alphas, width, y));
+    }
+  });
+  return { width, height, tones, alphas };
 }
 
 /** Returns an image whose pixel at each index is `palette[plane.values[index]]`. */
