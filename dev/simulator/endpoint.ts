@@ -1,11 +1,7 @@
-import type { LaserEndpoint } from '../../src/services/deviceServices';
+import { DEV_CONFIG } from '../devConfig';
 
 /** Where `npm run dev` serves the simulator. */
-export const SIMULATOR_ENDPOINT: LaserEndpoint = {
-  host: '127.0.0.1',
-  port: 4080,
-  tcpPort: 4023,
-};
+export const SIMULATOR_ENDPOINT = DEV_CONFIG.defaultLaserEndpoint;
 
 /** On the HTTP port: a WebSocket that stands for the TCP port named by its `port` parameter. */
 export const BRIDGE_PATH = '/simulator/socket';

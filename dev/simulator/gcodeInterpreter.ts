@@ -5,6 +5,8 @@ import type { LaserOptions, Point } from './options';
 export const MM_PER_INCH = 25.4;
 export const ORIGIN: Point = { x: 0, y: 0 };
 
+const JOG_WORDS = ['G20', 'G21', 'G53', 'G90', 'G91', ...'XYZFN'];
+
 export interface ModalState {
   motion: string;
   units: string;
@@ -114,12 +116,12 @@ export function interpretJog(
   options: LaserOptions,
 ): Instruction {
   const parsed = parseLine(line);
-  const { units, distance, nonModal, ...otherCommands } = parsed.commands;
-  const { X, Y, Z, F, N, ...otherValues } = parsed.values;
-  if (
-    Object.keys({ ...otherCommands, ...otherValues }).length > 0 ||
-    (nonModal ?? 'G53') !== 'G53'
-  ) {
+  const { X, Y, Z, F } = parsed.values;
+  const words = [
+    ...Object.values(parsed.commands),
+    ...Object.keys(parsed.values),
+  ];
+  if (!words.every(word => JOG_WORDS.includes(word))) {
     throw new GrblError(ERROR.malformedJog);
   }
   if (!F || (X ?? Y ?? Z) === undefined) {
