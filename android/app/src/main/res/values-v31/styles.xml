@@ -1,0 +1,9 @@
+<resources>
+
+    <!-- From Android 12 the system draws the launch screen. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenAnimatedIcon">@drawable/launch_mascot</item>
+        <item name="android:windowSplashScreenBackground">@color/background</item>
+    </style>
+
+</resources>

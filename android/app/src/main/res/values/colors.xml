@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#F4ECE4</color>
+    <color name="primary">#C2410C</color>
+</resources>
