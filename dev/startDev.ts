@@ -15,7 +15,7 @@ async function startBackend(): Promise<DevBackend | null> {
       port: DEV_PORTS.backend,
       inboxPort: DEV_PORTS.inbox,
       onMessage: ({ to, text }) =>
-        console.log(`Mail to ${to}: ${text.split('\n')[0]}`),
+        console.log(`Mail to ${to}: ${text.replaceAll('\n\n', ' ')}`),
     });
   } catch (error) {
     if (!(error instanceof DatabaseUnavailableError)) {

@@ -10,10 +10,13 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
     <Screen
       isCentered
       footer={
-        <Button
-          label={t('home.recovery.action')}
-          onPress={resetErrorBoundary}
-        />
+        <>
+          <StopLaserButton />
+          <Button
+            label={t('home.recovery.action')}
+            onPress={resetErrorBoundary}
+          />
+        </>
       }
     >
       <EmptyState

@@ -1,3 +1,9 @@
+import {
+  completeBurn,
+  openMaterialTest,
+  openNameList,
+  submitNameList,
+} from '../../browser/materialSteps';
 import type { Scene } from '../scene';
 
 export const showCustomPresets: Scene = async ({ openApp, capture }) => {
@@ -24,11 +30,45 @@ export const showCustomPresets: Scene = async ({ openApp, capture }) => {
 
 export const showTestSetup: Scene = async ({ openApp, capture }) => {
   const app = await openApp();
-  await app.tap(/^Test card \/ Grid/);
+  await openMaterialTest(app);
   await capture('grid');
   await app.fill('Lowest speed', '100');
   await app.fill('Highest power', '10');
   await capture('grid-invalid');
   await app.tap('Test card', 'radio');
   await capture('test-card');
+};
+
+export const showGridResult: Scene = async ({ openApp, capture }) => {
+  const app = await openApp();
+  await openMaterialTest(app);
+  await app.tap('Preview');
+  await capture('grid-preview');
+  await completeBurn(app, 'Send & Burn');
+  await capture('grid-done');
+  await app.tap('Pick the best square');
+  await app.tap('80% at 2000 mm/min', 'radio');
+  await capture('grid-result');
+  await app.tap('Save as my material');
+  await capture('grid-saved');
+};
+
+export const showNameBatch: Scene = async ({ openApp, capture }) => {
+  const app = await openApp();
+  await openNameList(app);
+  await submitNameList(app, 'Amy\nRex 🐶');
+  await capture('batch-list-invalid');
+  await submitNameList(app, 'Amy\nJo\nBartholomew Alexander\nPriya\nZoë');
+  await capture('batch-pieces');
+  await app.tap('Jo: To burn');
+  await capture('batch-entry');
+  await app.tap('Skip it');
+  await app.tap('Preview “Amy”');
+  await capture('batch-preview');
+  await completeBurn(app, 'Send & Burn');
+  await capture('batch-done');
+  await app.tap('Done');
+  await capture('batch-on-home');
+  await app.tap(/^Continue the name batch/);
+  await capture('batch-progress');
 };
