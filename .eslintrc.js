@@ -21,6 +21,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['android', 'ios', 'build'],
   rules: {
     'no-bitwise': 'off',

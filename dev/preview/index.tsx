@@ -1,11 +1,14 @@
 import { AppRegistry, TextInput } from 'react-native';
 import { App } from '../../App';
 import { createPreviewServices } from './createPreviewServices';
+import { supportSvgMatrixProp } from './svgMatrixProp';
 
 // bottom-sheet calls this when an input loses focus; react-native-web has only the older name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+
+supportSvgMatrixProp();
 
 const services = createPreviewServices(window.previewOptions);
 
