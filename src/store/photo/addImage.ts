@@ -13,7 +13,7 @@ import { selectObjects } from '../slices/editorSlice';
 import type { AppThunk } from '../types';
 
 /** About a coaster, and half an hour of burning. A smaller item or bed reduces it. */
-const DEFAULT_LONG_SIDE_MM = 80;
+export const DEFAULT_LONG_SIDE_MM = 80;
 
 interface AddImageOptions {
   /** Crops an opaque image to cover the item when the design is empty, as suits a photo. */
