@@ -40,7 +40,9 @@ export const designCoaster: Scene = async ({ openApp, capture }) => {
     { x: 0, y: -30 },
     () => capture('snapping'),
   );
-  await app.tap('More options');
+  await app.page
+    .getByRole('button', { name: 'Add cut line' })
+    .scrollIntoViewIfNeeded();
   await capture('text-options');
   await app.tap('Layers');
   await app.tap('Select all');

@@ -135,7 +135,7 @@ export function Slider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
-  label: { minWidth: 84, maxWidth: '40%' },
+  label: { minWidth: 102, maxWidth: '40%' },
   value: { minWidth: 48 },
   touchArea: {
     flex: 1,

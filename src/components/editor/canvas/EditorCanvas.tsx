@@ -134,7 +134,7 @@ function MeasuredCanvas({
           ))}
         </BedGroup>
       </CanvasLayer>
-      <Rulers viewport={viewport} canvas={canvas} grid={grid} />
+      <Rulers viewport={viewport} canvas={canvas} bed={bed} grid={grid} />
       {drawSession ? (
         <LiveStrokes
           viewport={viewport}

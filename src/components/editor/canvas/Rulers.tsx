@@ -15,6 +15,7 @@ import {
   type Size,
   type Viewport,
 } from '../../../engine/canvas/viewport';
+import type { Bounds } from '../../../engine/geometry/types';
 import { Colors } from '../../../theme';
 import { AppText } from '../../ui';
 import { AnimatedPath, CanvasLayer } from './animatedSvg';
@@ -77,12 +78,14 @@ const RulerLabel = memo(function RulerLabel({
 interface RulersProps {
   viewport: SharedValue<Viewport>;
   canvas: Size;
+  bed: Bounds;
   grid: Grid;
 }
 
 export const Rulers = memo(function Rulers({
   viewport,
   canvas,
+  bed,
   grid,
 }: RulersProps) {
   const tickProps = useAnimatedProps(() => {
@@ -116,8 +119,8 @@ export const Rulers = memo(function Rulers({
       <CanvasLayer>
         <AnimatedPath animatedProps={tickProps} stroke={Colors.borderStrong} />
       </CanvasLayer>
-      {renderLabels('x', grid.minX, grid.maxX)}
-      {renderLabels('y', grid.minY, grid.maxY)}
+      {renderLabels('x', grid.minX, Math.min(grid.maxX, bed.maxX))}
+      {renderLabels('y', grid.minY, Math.min(grid.maxY, bed.maxY))}
     </View>
   );
 });

@@ -1,9 +1,7 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
-  TextInput,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -21,7 +19,7 @@ import { selectSelectedObjects } from '../../../store/slices/editorSlice';
 import { Spacing } from '../../../theme';
 import { PhotoPanel } from '../../photo/PhotoPanel';
 import { SvgColorsPanel } from '../../svgImport/SvgColorsPanel';
-import { IconButton, Notice } from '../../ui';
+import { Button, IconButton, ListRow } from '../../ui';
 import { describeObjectKind } from '../objectNames';
 import { ArrangeControls } from './ArrangeControls';
 import { FrameFields } from './FrameFields';
@@ -30,11 +28,10 @@ import { PANEL_PADDING, PanelHeader } from './PanelHeader';
 import { ShapeControls } from './ShapeControls';
 import { TextControls } from './TextControls';
 import { TextLayoutControls } from './TextLayoutControls';
+import { usePanelScroll } from './usePanelScroll';
 
 /** Below this panel width, at the normal text size, four number fields do not fit in a row. */
 const MIN_WIDE_PANEL_WIDTH = 370;
-/** From the top of an input to the top of its field's label, with a gap. */
-const FIELD_LABEL_HEIGHT = 30;
 
 interface SelectionControlsProps {
   objects: DesignObject[];
@@ -51,24 +48,8 @@ function SelectionControls({
 }: SelectionControlsProps) {
   const { t } = useTranslation();
   const runEdit = useEdit();
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const [moreOptionsY, setMoreOptionsY] = useState(0);
-  const [isAtMoreOptions, setIsAtMoreOptions] = useState(false);
+  const scroll = usePanelScroll();
   const object = objects.length === 1 ? objects[0] : null;
-
-  /** The keyboard makes the panel shorter, which can leave the focused field outside it. */
-  function revealFocusedField() {
-    if (contentRef.current) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_x, y) =>
-          scrollRef.current?.scrollTo({
-            y: Math.max(0, y - FIELD_LABEL_HEIGHT),
-          }),
-      );
-    }
-  }
 
   const title = object
     ? describeObjectKind(object)
@@ -77,16 +58,18 @@ function SelectionControls({
     return (
       <>
         <PanelHeader title={title} onDone={onDone} />
-        <View style={styles.content}>
-          <Notice
+        <View style={styles.lockedContent}>
+          <ListRow
             icon="lock-closed-outline"
-            message={t('editor.selection.locked')}
-            actions={[
-              {
-                label: t('editor.selection.unlock'),
-                onPress: () => runEdit(unlockSelection()),
-              },
-            ]}
+            title={t('editor.selection.lockedTitle')}
+            subtitle={t('editor.selection.lockedMessage')}
+          />
+          <Button
+            variant="tinted"
+            size="small"
+            icon="lock-open-outline"
+            label={t('editor.selection.unlock')}
+            onPress={() => runEdit(unlockSelection())}
           />
         </View>
       </>
@@ -96,16 +79,14 @@ function SelectionControls({
   return (
     <>
       <PanelHeader title={title} onDone={onDone}>
-        <IconButton
-          icon="options-outline"
-          variant={isAtMoreOptions ? 'tinted' : 'plain'}
-          label={t('editor.selection.moreOptions')}
-          onPress={() =>
-            scrollRef.current?.scrollTo({
-              y: isAtMoreOptions ? 0 : moreOptionsY,
-            })
-          }
-        />
+        {scroll.hasHiddenOptions && (
+          <IconButton
+            icon="options-outline"
+            variant={scroll.isAtOptions ? 'tinted' : 'plain'}
+            label={t('editor.selection.moreOptions')}
+            onPress={scroll.toggleOptions}
+          />
+        )}
         <IconButton
           icon="copy-outline"
           variant="plain"
@@ -119,31 +100,13 @@ function SelectionControls({
           onPress={() => runEdit(deleteSelection())}
         />
       </PanelHeader>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
-        onLayout={revealFocusedField}
-        onScroll={({
-          nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-        }) =>
-          setIsAtMoreOptions(
-            contentOffset.y >
-              Math.min(
-                moreOptionsY,
-                contentSize.height - layoutMeasurement.height,
-              ) /
-                2,
-          )
-        }
-      >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <View
-            style={styles.section}
-            onLayout={({ nativeEvent }) =>
-              setMoreOptionsY(nativeEvent.layout.height + Spacing.sm)
-            }
-          >
+      <ScrollView ref={scroll.scrollRef} {...scroll.scrollProps}>
+        <View
+          ref={scroll.contentRef}
+          collapsable={false}
+          style={styles.content}
+        >
+          <View style={styles.section} onLayout={scroll.measureMainSection}>
             {object?.kind === 'text' && (
               <TextControls object={object} isCompact={isCompact} />
             )}
@@ -189,6 +152,11 @@ const styles = StyleSheet.create({
     gap: Spacing.sm,
     paddingHorizontal: PANEL_PADDING,
     paddingBottom: Spacing.md,
+  },
+  lockedContent: {
+    gap: Spacing.lg,
+    padding: Spacing.lg,
+    paddingTop: Spacing.sm,
   },
   section: { gap: Spacing.sm },
 });
