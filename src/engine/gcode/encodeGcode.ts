@@ -87,17 +87,17 @@ export function createGcodeEncoder(machine: Machine): GcodeEncoder {
   }
 
   function encodePath({ pointsUm, power, feedMmPerMin }: PathStroke): string {
-    const lines = [encodeTravel(pointsUm[0], pointsUm[1])];
+    let text = encodeTravel(pointsUm[0], pointsUm[1]);
     for (let index = 2; index < pointsUm.length; index += 2) {
       const position = changePosition(pointsUm[index], pointsUm[index + 1]);
       if (position !== '') {
         const motionWord = isRapid ? 'G1' : '';
         const settingWords = changeFeed(feedMmPerMin) + changePower(power);
-        lines.push(`${motionWord}${position}${settingWords}\n`);
+        text += `${motionWord}${position}${settingWords}\n`;
         isRapid = false;
       }
     }
-    return lines.join('');
+    return text;
   }
 
   function createScanLine(key: number, dxUm: number, power: number): string {
@@ -115,25 +115,23 @@ export function createGcodeEncoder(machine: Machine): GcodeEncoder {
   function encodeScan(stroke: ScanStroke): string {
     const { lengthsUm, powers } = stroke;
     const sign = xSign * Math.sign(stroke.endXUm - stroke.startXUm);
-    const parts = [
-      encodeTravel(stroke.startXUm, stroke.yUm),
-      `G91G1${changeFeed(stroke.feedMmPerMin)}`,
-    ];
+    let text = encodeTravel(stroke.startXUm, stroke.yUm);
+    text += `G91G1${changeFeed(stroke.feedMmPerMin)}`;
     let power = 0;
     for (let index = 0, count = lengthsUm.length; index < count; index++) {
       if (power === RAPID) {
-        parts.push('G1');
+        text += 'G1';
       }
       power = powers[index];
       const dxUm = sign * lengthsUm[index];
       const key = dxUm * POWER_KEY_RANGE + power;
-      parts.push(scanLines.get(key) ?? createScanLine(key, dxUm, power));
+      text += scanLines.get(key) ?? createScanLine(key, dxUm, power);
     }
     headXUm = stroke.endXUm;
     activePower = power;
     isRelative = true;
     isRapid = false;
-    return parts.join('');
+    return text;
   }
 
   return {

@@ -75,19 +75,17 @@ export async function buildJob(
   const encoder = createGcodeEncoder(request.machine);
   const planner = createMotionPlanner(request.machine);
   const timeline = createTimeline(planner);
-  let texts: string[] = [];
+  let pendingText = '';
   let byteCount = 0;
-  let writtenByteCount = 0;
 
   function appendText(text: string): void {
-    texts.push(text);
+    pendingText += text;
     byteCount += text.length;
   }
 
-  function flushTexts(): Promise<void> {
-    const chunk = texts.join('');
-    texts = [];
-    writtenByteCount = byteCount;
+  function flushText(): Promise<void> {
+    const chunk = pendingText;
+    pendingText = '';
     return options.writeChunk(chunk);
   }
 
@@ -99,11 +97,10 @@ export async function buildJob(
       timeline.addMarks(stroke.markedBounds);
     }
     timeline.recordProgress(byteCount);
-    const isChunkFull = byteCount - writtenByteCount >= CHUNK_BYTE_COUNT;
-    return isChunkFull ? flushTexts() : undefined;
+    return pendingText.length >= CHUNK_BYTE_COUNT ? flushText() : undefined;
   });
   appendText(encoder.encodeEnding());
-  await flushTexts();
+  await flushText();
 
   planner.moveTo(0, 0, Infinity);
   drainPlanner(planner, () => timeline.recordProgress(byteCount));

@@ -1,16 +1,10 @@
+import { reverseCoordinates } from '../geometry/polygon';
 import type { Coordinates, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import { orderByProximity } from './orderByProximity';
 
 /** CAD exports round each segment's ends separately, by up to about this much. */
 const JOIN_TOLERANCE_MM = 0.02;
-
-export function reverseCoordinates(coordinates: Coordinates): Coordinates {
-  const lastIndex = coordinates.length - 2;
-  return coordinates.map(
-    (_, index) => coordinates[lastIndex - index + 2 * (index % 2)],
-  );
-}
 
 export function getEndPoints(coordinates: Coordinates): Coordinates {
   return [...coordinates.slice(0, 2), ...coordinates.slice(-2)];

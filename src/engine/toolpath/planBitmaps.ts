@@ -1,6 +1,7 @@
 import type { BitmapLayer } from '../artwork/types';
 import { calculateBounds, intersectsBounds } from '../geometry/bounds';
 import {
+  calculateGrid,
   createBitmapRowReader,
   getBitmapPitchMm,
 } from '../image/bitmapRowReader';
@@ -29,9 +30,13 @@ const MIN_SHADING_POWER_RATIO = 0.1;
 /** Returns the spans that something else marks at `yUm`, which must not decrease between calls. */
 type RowMask = (yUm: number) => Spans;
 
+/** Rounds to whole micrometres, so that every cell has the same length in G-code. */
+function getPitchMm(layer: BitmapLayer, lineIntervalMm: number): number {
+  return toMicrometers(getBitmapPitchMm(layer, lineIntervalMm)) / UM_PER_MM;
+}
+
 function createReader(layer: BitmapLayer, lineIntervalMm: number): RowReader {
-  const pitchUm = toMicrometers(getBitmapPitchMm(layer, lineIntervalMm));
-  return createBitmapRowReader(layer, pitchUm / UM_PER_MM);
+  return createBitmapRowReader(layer, getPitchMm(layer, lineIntervalMm));
 }
 
 /** Returns the power of each level from 1 to `maxLevel`, at the level's own index. */
@@ -62,8 +67,9 @@ function convertLevelsToRuns(
   }
 
   const pitchUm = toMicrometers(pitchMm);
-  const lengthsUm: number[] = [];
-  const powers: number[] = [];
+  // Hermes fills a sized array much faster than it grows an empty one.
+  const lengthsUm = new Array<number>(end - start);
+  const powers = new Array<number>(end - start);
   let runCount = 0;
   let runStart = start;
   let runLevel = levels[start];
@@ -80,6 +86,8 @@ function convertLevelsToRuns(
       runLevel = level;
     }
   }
+  lengthsUm.length = runCount;
+  powers.length = runCount;
   const leftUm = (firstColumn + start) * pitchUm;
   const rightUm = (firstColumn + end) * pitchUm;
   return { yUm, leftUm, rightUm, lengthsUm, powers };
@@ -136,8 +144,12 @@ function planBitmap(
 ): Toolpath {
   const { power, feedMmPerMin } = toBurnSettings(settings.engrave, machine);
   const { lineIntervalMm } = settings;
+  const { rowCount } = calculateGrid(
+    layer.hull,
+    getPitchMm(layer, lineIntervalMm),
+  );
   return {
-    chunkCount: createReader(layer, lineIntervalMm).grid.rowCount,
+    chunkCount: rowCount,
     *readChunks() {
       const reader = createReader(layer, lineIntervalMm);
       const { grid } = reader;
@@ -147,7 +159,7 @@ function planBitmap(
       const powerTable = createPowerTable(reader.maxLevel, power);
       const scanRow = createRowScanner(feedMmPerMin, machine);
       const levels = new Uint8Array(grid.columnCount);
-      for (let index = 0; index < grid.rowCount; index++) {
+      for (let index = 0; index < rowCount; index++) {
         const yUm = getRowYUm(
           grid.firstRow + index,
           toMicrometers(grid.pitchMm),

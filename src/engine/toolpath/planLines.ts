@@ -1,14 +1,11 @@
 import type { LineLayer } from '../artwork/types';
+import { reverseCoordinates } from '../geometry/polygon';
 import type { Coordinates, Point, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import { toBurnSettings } from './burnSettings';
 import { groupByNesting } from './groupByNesting';
 import type { JobRequest, Machine } from './jobTypes';
-import {
-  getEndPoints,
-  joinPolylines,
-  reverseCoordinates,
-} from './joinPolylines';
+import { getEndPoints, joinPolylines } from './joinPolylines';
 import { orderByProximity, type Stop } from './orderByProximity';
 import { createPathStrokes } from './pathStroke';
 import { concatToolpaths, type BurnSettings, type Toolpath } from './strokes';
