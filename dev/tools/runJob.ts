@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Command, InvalidArgumentError } from 'commander';
 import { isJobActive, type JobRecord } from '../../schemas/burnJob';
 import { createRangeSchema } from '../../schemas/common';
@@ -50,15 +51,18 @@ async function readGcode(path: string): Promise<Buffer> {
   const bytes = await readFile(path).catch((error: Error) => {
     throw new UsageError(`Couldn't read ${path}: ${error.message}`);
   });
-  const encoding =
-    { fffe: 'utf-16le', feff: 'utf-16be' }[bytes.toString('hex', 0, 2)] ??
-    'utf-8';
-  const text = new TextDecoder(encoding).decode(bytes);
+  const text = legacyHookDecode(bytes);
   if (text.trim() === '' || text.includes('\0')) {
     throw new UsageError(`${path} holds no G-code.`);
   }
   // Grbl_ESP32 can drop a last line that has no line end.
   return Buffer.from(text.endsWith('\n') ? text : `${text}\n`);
+}
+
+function endsWithBeamOff(gcode: string): boolean {
+  const code = gcode.replace(/\(.*?\)|;.*/g, '');
+  const beamCommands = code.match(/M0*[345](?!\d)/gi);
+  return beamCommands?.at(-1)?.endsWith('5') ?? false;
 }
 
 class JobRunner {
@@ -149,6 +153,7 @@ class JobRunner {
         filePath: 'job.nc',
         byteCount: this.gcode.length,
         timeline: null,
+        endsWithBeamOff: endsWithBeamOff(this.gcode.toString()),
       }),
       ownFileNames: [],
       onOwnFileNamesChange: () => {},

@@ -116,6 +116,11 @@ export class Channel {
     return reply;
   }
 
+  /** For a reset that printed no banner: the command that it discarded is never answered. */
+  abandonPendingCommand(): void {
+    this.notifyWaiters([...this.waiters], { kind: 'banner' });
+  }
+
   private async exchange(
     commands: string[],
     { timeoutMs, signal }: CommandOptions,
@@ -161,13 +166,18 @@ export class Channel {
       if (this.isClosed || isResetEcho) {
         continue;
       }
+      // A wait that the listener starts is for a later line.
       const waiters = [...this.waiters];
       this.listeners.onLine(line);
-      for (const waiter of waiters) {
-        if (waiter.isLast(line)) {
-          this.waiters.delete(waiter);
-          waiter.resolve(line);
-        }
+      this.notifyWaiters(waiters, line);
+    }
+  }
+
+  private notifyWaiters(waiters: LineWaiter[], line: LaserLine): void {
+    for (const waiter of waiters) {
+      if (waiter.isLast(line)) {
+        this.waiters.delete(waiter);
+        waiter.resolve(line);
       }
     }
   }

@@ -72,7 +72,6 @@ export class Connection {
     this.isInForeground = false;
     if (keepsSocket && this.link) {
       clearInterval(this.pollTimer);
-      this.options.onGap();
       return;
     }
     const wasActive = this.link !== null || this.attempt !== null;
@@ -84,8 +83,10 @@ export class Connection {
   }
 
   enterForeground(): void {
+    const wasInBackground = !this.isInForeground;
     this.isInForeground = true;
-    if (this.link) {
+    if (this.link && wasInBackground) {
+      this.options.onGap();
       this.startPolling();
     }
     if (this.shouldReconnect) {

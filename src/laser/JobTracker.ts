@@ -1,7 +1,8 @@
 import type { JobRecord } from '../../schemas/burnJob';
 import type { Failure } from '../errors/AppError';
-import { LOCKED_FAILURE } from './firmwareCodes';
-import { findTimelineSpan, isTooEarlyToEnd } from './jobTimeline';
+import { FIRMWARE_FAMILIES, type FirmwareFamily } from './families';
+import { describeFirmwareCode, LOCKED_FAILURE } from './firmwareCodes';
+import { advanceProgress, isTooEarlyToEnd } from './jobTimeline';
 import {
   getWorkPosition,
   hasJob,
@@ -11,6 +12,7 @@ import {
   ZERO_POINT,
   type LaserStatus,
 } from './laserStatus';
+import type { LaserLine } from './lineParser';
 import { REPLY_TIMEOUT_MS } from './timeouts';
 
 /** Two Idle reports count only this far apart, since the state is briefly Idle between some moves. */
@@ -18,6 +20,9 @@ const MIN_IDLE_DURATION_MS = 250;
 
 /** After a gap the estimate alone says how far the job got, so it is trusted only within this factor. */
 const GAP_ESTIMATE_FACTOR = 2;
+
+/** Printed by MKS and grblHAL when a file ends. */
+const END_OF_FILE_PATTERN = /SD Print Finish|Pgm End/;
 
 const STOPPED_EARLY: Failure = { code: 'jobStoppedEarly', details: {} };
 
@@ -38,20 +43,21 @@ export function completeJob<Job extends JobRecord>(job: Job): Job {
 export class JobTracker {
   /** True from a gap until a report shows that the job is still running. */
   hasGap = false;
+  /** True once the reports show a good ending, until `confirmEnding` is called. */
+  isAwaitingModalState = false;
   private hasStarted = false;
   private firstIdleAtMs: number | null = null;
   private feedFactor = 1;
 
-  constructor(public record: JobRecord) {}
+  constructor(
+    public record: JobRecord,
+    private readonly endsWithBeamOff = true,
+  ) {}
 
   markGap(): void {
     this.hasGap = true;
+    this.isAwaitingModalState = false;
     this.firstIdleAtMs = null;
-  }
-
-  /** Evidence of the start for a job that ends before any report shows it. */
-  markStarted(): void {
-    this.hasStarted = true;
   }
 
   endJob(
@@ -59,6 +65,50 @@ export class JobTracker {
     failure: Failure | null = null,
   ): void {
     this.record = { ...this.record, state, failure };
+  }
+
+  handleLine(line: LaserLine, family: FirmwareFamily): void {
+    switch (line.kind) {
+      // These two are the evidence of a start for a job that ends before any report shows it.
+      case 'ok':
+        // An unknown firmware might acknowledge a run command that it does not implement.
+        this.hasStarted ||= family !== FIRMWARE_FAMILIES.unknown;
+        break;
+      case 'text':
+        this.hasStarted ||= END_OF_FILE_PATTERN.test(line.text);
+        break;
+      case 'banner':
+        this.endJob('error', { code: 'laserRestarted', details: {} });
+        break;
+      case 'alarm':
+        this.endJob(
+          'error',
+          describeFirmwareCode('alarm', line.number, family),
+        );
+        break;
+      case 'error':
+      case 'fileError':
+        // The one command sent while the job is tracked is `$G`, which a firmware may refuse.
+        if (!this.isAwaitingModalState) {
+          this.endJob(
+            'error',
+            describeFirmwareCode('error', line.number, family),
+          );
+        }
+        break;
+    }
+  }
+
+  /**
+   * `modalLines` is the reply to `$G`. A file that ends with `M5` and leaves the beam enabled was cut
+   * short, even with the head at X0 Y0 and the clock nearly run out, as between two passes of a cut.
+   */
+  confirmEnding(modalLines: string[]): void {
+    if (modalLines.some(line => /^\[GC:.*\bM[34]\b/.test(line))) {
+      this.endJob('error', STOPPED_EARLY);
+    } else {
+      this.record = completeJob(this.record);
+    }
   }
 
   handleStatus(status: LaserStatus, nowMs: number): void {
@@ -70,14 +120,16 @@ export class JobTracker {
       ? 0
       : Math.max(0, nowMs - this.record.measuredAtMs) / 1000;
     const plannedSeconds = seconds * feedFactor;
+    const interval = { seconds, plannedSeconds, endMs: nowMs };
 
     if (this.isOwnJob(status, plannedSeconds)) {
       this.hasGap = false;
       this.hasStarted = true;
       this.firstIdleAtMs = null;
-      this.advance(status, seconds, plannedSeconds, nowMs);
-      const state = isHeld(status) ? 'paused' : 'running';
-      this.record = { ...this.record, state };
+      this.record = {
+        ...advanceProgress(this.record, status, interval),
+        state: isHeld(status) ? 'paused' : 'running',
+      };
     } else if (this.hasGap) {
       this.endUnseen(status, plannedSeconds);
     } else if (isLocked(status)) {
@@ -90,7 +142,7 @@ export class JobTracker {
       }
     } else if (this.firstIdleAtMs === null) {
       this.firstIdleAtMs = nowMs;
-      this.advance(status, seconds, plannedSeconds, nowMs);
+      this.record = advanceProgress(this.record, status, interval);
     } else if (Math.abs(nowMs - this.firstIdleAtMs) >= MIN_IDLE_DURATION_MS) {
       this.endSeen(status);
     }
@@ -113,40 +165,6 @@ export class JobTracker {
     );
   }
 
-  /** Moves along the timeline by the clock, within what the bytes read allow, and never backwards. */
-  private advance(
-    { sdJob, feedFactor }: LaserStatus,
-    seconds: number,
-    plannedSeconds: number,
-    nowMs: number,
-  ): void {
-    const { timeline, gcodeBytes } = this.record;
-    let { timelineSeconds, remainingSeconds } = this.record;
-    let percent = sdJob?.percent ?? 0;
-    if (timeline) {
-      const { estimatedSeconds } = timeline;
-      const { minSeconds, maxSeconds } = sdJob
-        ? findTimelineSpan(timeline, gcodeBytes, sdJob.percent)
-        : { minSeconds: 0, maxSeconds: estimatedSeconds };
-      timelineSeconds = Math.max(
-        timelineSeconds,
-        minSeconds,
-        Math.min(timelineSeconds + plannedSeconds, maxSeconds),
-      );
-      remainingSeconds =
-        Math.max(0, estimatedSeconds - timelineSeconds) / feedFactor;
-      percent = (100 * timelineSeconds) / estimatedSeconds || 0;
-    }
-    this.record = {
-      ...this.record,
-      progress_pct: Math.min(99, Math.max(this.record.progress_pct, percent)),
-      timelineSeconds,
-      remainingSeconds,
-      elapsedSeconds: this.record.elapsedSeconds + seconds,
-      measuredAtMs: nowMs,
-    };
-  }
-
   /** Every job ends at X0 Y0. */
   private isAtEndPoint(status: LaserStatus): boolean {
     const position = getWorkPosition(status, this.record.workOffset);
@@ -159,6 +177,8 @@ export class JobTracker {
       timeline && isTooEarlyToEnd(timeline, gcodeBytes, timelineSeconds);
     if (isTooEarly || !this.isAtEndPoint(status)) {
       this.endJob('error', STOPPED_EARLY);
+    } else if (this.endsWithBeamOff) {
+      this.isAwaitingModalState = true;
     } else {
       this.record = completeJob(this.record);
     }

@@ -7,16 +7,17 @@ import { Channel, type CommandOptions, type CommandReply } from './Channel';
 import { FIRMWARE_FAMILIES, type FirmwareFamily } from './families';
 import { describeFirmwareCode } from './firmwareCodes';
 import { LaserHttp, type UploadFile, type UploadOptions } from './LaserHttp';
-import { resolveStatus, type LaserStatus } from './laserStatus';
+import {
+  MAX_WORK_OFFSET_REPORT_COUNT,
+  resolveStatus,
+  type LaserStatus,
+} from './laserStatus';
 import type { LaserLine } from './lineParser';
 import { runWithTimeout, waitForDuration } from './timeouts';
 import type { LaserTransport } from './transport';
 
 const BANNER_TIMEOUT_MS = 2000;
 const FAST_POLL_INTERVAL_MS = 100;
-
-/** The work offset comes in one report of 30 at least. */
-const MAX_WORK_OFFSET_QUERY_COUNT = 32;
 
 export type Endpoint = Pick<LaserProfile, 'host' | 'port' | 'tcpPort'>;
 
@@ -85,7 +86,7 @@ export class LaserLink {
     this.status &&= { ...this.status, workOffset: null };
     for (let queryCount = 1; ; queryCount++) {
       const status = await this.getStatus(signal);
-      if (status.workOffset || queryCount === MAX_WORK_OFFSET_QUERY_COUNT) {
+      if (status.workOffset || queryCount === MAX_WORK_OFFSET_REPORT_COUNT) {
         return status;
       }
     }
@@ -186,7 +187,7 @@ export class LaserLink {
       timeoutMs: BANNER_TIMEOUT_MS,
     });
     this.channel.sendRealtime('softReset');
-    await banner.catch(() => {});
+    await banner.catch(() => this.channel.abandonPendingCommand());
   }
 
   private async exchangeText(

@@ -29,9 +29,6 @@ export interface SessionOptions {
   onJobChange(record: JobRecord): void;
 }
 
-/** Printed by MKS and grblHAL when a file ends. */
-const END_OF_FILE_PATTERN = /SD Print Finish|Pgm End/;
-
 /** What the app knows about one laser, across connections. The procedures in this directory act on it. */
 export class LaserSession {
   state = INITIAL_LASER_STATE;
@@ -83,16 +80,17 @@ export class LaserSession {
     this.updateState({ hasOrigin: false, headPosition: null });
   }
 
-  /** Follows a job that was started before the app was killed. */
+  /** Follows a job that was started before the app was killed. Parsing drops the store's own fields. */
   restoreJob(record: JobRecord): void {
     this.tracker = new JobTracker(jobRecordSchema.parse(record));
     this.tracker.markGap();
   }
 
   /** Ends the record of the tracked job. It sends nothing. */
-  endJob(state: 'stopped' | 'error', failure?: Failure): void {
-    this.tracker?.endJob(state, failure);
+  markJobStopped(): void {
+    this.tracker?.endJob('stopped');
     this.publishJob();
+    this.updateState({ foreignJob: null });
   }
 
   setInForeground(isInForeground: boolean): void {
@@ -117,9 +115,10 @@ export class LaserSession {
     }
     return this.activities.runStop(() => {
       this.clearOrigin();
-      return runStopSequence(link, () => {
-        this.updateState({ foreignJob: null });
-        this.endJob('stopped');
+      return runStopSequence(link, () => this.markJobStopped()).catch(error => {
+        // The tracker heard nothing while the sequence ran.
+        this.tracker?.markGap();
+        throw error;
       });
     });
   }
@@ -164,11 +163,29 @@ export class LaserSession {
     // After a gap the laser may be doing something for someone else.
     if (state === 'error' && !hadGap) {
       this.stopAfterFault();
+    } else if (tracker.isAwaitingModalState) {
+      this.confirmEnding(tracker);
+    }
+  }
+
+  /** Without a reply the link closes, and the tracker then sees an ending after a gap. */
+  private async confirmEnding(tracker: JobTracker): Promise<void> {
+    const lines = await this.connection.link?.sendQuery('$G').catch(() => null);
+    if (lines && this.tracker === tracker && tracker.isAwaitingModalState) {
+      tracker.confirmEnding(lines);
+      this.publishJob();
+      if (tracker.record.state === 'error') {
+        this.stopAfterFault();
+      }
     }
   }
 
   private handleStatus(status: LaserStatus): void {
-    if (this.tracker && !this.activities.isStopping) {
+    if (
+      this.tracker &&
+      !this.tracker.isAwaitingModalState &&
+      !this.activities.isStopping
+    ) {
       this.trackJob(this.tracker, status);
     }
     const isForeign =
@@ -179,6 +196,10 @@ export class LaserSession {
       this.origin.setOffset(null);
     }
     this.origin.handleStatus(status);
+    if (this.origin.isUnverified) {
+      // The work offset is in only one report of 10 to 30.
+      this.connection.link?.requestStatus();
+    }
     const position = this.origin.getWorkPosition(status);
     this.updateState({
       alarm: isLocked(status) ? this.getAlarm(status) : null,
@@ -202,55 +223,27 @@ export class LaserSession {
   }
 
   private handleLine(line: LaserLine): void {
-    const tracker = this.activities.isStopping ? null : this.tracker;
-    switch (line.kind) {
-      case 'ok':
-        // An unknown firmware might acknowledge a run command that it does not implement.
-        if (this.family !== FIRMWARE_FAMILIES.unknown) {
-          tracker?.markStarted();
-        }
-        break;
-      case 'text':
-        if (END_OF_FILE_PATTERN.test(line.text)) {
-          tracker?.markStarted();
-        }
-        break;
-      case 'banner':
-        this.clearOrigin();
-        if (tracker) {
-          this.endJob('error', { code: 'laserRestarted', details: {} });
-        }
-        break;
-      case 'error':
-      case 'fileError':
-        if (tracker) {
-          const failure = describeFirmwareCode(
-            'error',
-            line.number,
-            this.family,
-          );
-          this.endJob('error', failure);
+    if (line.kind === 'banner' || line.kind === 'alarm') {
+      this.clearOrigin();
+    }
+    if (line.kind === 'alarm') {
+      const alarm = describeFirmwareCode('alarm', line.number, this.family);
+      this.updateState({ alarm });
+      if (this.activities.isMoving) {
+        this.activities.abortCurrent(new AppError(alarm.code, alarm.details));
+        this.stopAfterFault();
+      }
+    }
+    const { tracker } = this;
+    if (tracker && !this.activities.isStopping) {
+      tracker.handleLine(line, this.family);
+      if (tracker.record.state === 'error') {
+        this.publishJob();
+        // A banner means that the laser has just been reset.
+        if (line.kind !== 'banner') {
           this.stopAfterFault();
         }
-        break;
-      case 'alarm':
-        this.handleAlarm(
-          describeFirmwareCode('alarm', line.number, this.family),
-        );
-        break;
-    }
-  }
-
-  private handleAlarm(alarm: Failure): void {
-    this.clearOrigin();
-    this.updateState({ alarm });
-    if (
-      !this.activities.isStopping &&
-      (this.tracker || this.activities.isMoving)
-    ) {
-      this.activities.abortCurrent(new AppError(alarm.code, alarm.details));
-      this.endJob('error', alarm);
-      this.stopAfterFault();
+      }
     }
   }
 }

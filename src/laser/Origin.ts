@@ -4,6 +4,7 @@ import type { Point } from '../engine/geometry/types';
 import {
   getWorkPosition,
   isSamePosition,
+  MAX_WORK_OFFSET_REPORT_COUNT,
   ZERO_POINT,
   type LaserStatus,
 } from './laserStatus';
@@ -50,6 +51,7 @@ export class Origin {
   /** The offset from before a gap, until the reports show whether it survived. */
   private unverifiedOffset: Point | null = null;
   private machinePosition: Point | null = null;
+  private unverifiedReportCount = 0;
 
   get isUnverified(): boolean {
     return this.unverifiedOffset !== null;
@@ -62,6 +64,7 @@ export class Origin {
 
   markGap(): void {
     this.unverifiedOffset ??= this.workOffset;
+    this.unverifiedReportCount = 0;
     this.workOffset = null;
   }
 
@@ -91,7 +94,10 @@ export class Origin {
     const isPositionProof =
       isSamePosition(machinePosition, this.machinePosition) &&
       !isSamePosition(machinePosition, ZERO_POINT);
-    if (machinePosition && !isPositionProof) {
+    this.unverifiedReportCount += 1;
+    const isOffsetOverdue =
+      this.unverifiedReportCount >= MAX_WORK_OFFSET_REPORT_COUNT;
+    if ((machinePosition && !isPositionProof) || isOffsetOverdue) {
       this.setOffset(null);
     } else if (workOffset) {
       const isUnchanged = isPositionProof && isSamePosition(workOffset, offset);

@@ -99,9 +99,8 @@ export async function stopLaser(session: LaserSession): Promise<void> {
 /** For a laser that was switched off. If the job does still run, it reappears as a foreign job. */
 export function abandonJob(session: LaserSession): void {
   if (!session.connection.link) {
-    session.endJob('stopped');
+    session.markJobStopped();
     session.clearOrigin();
-    session.updateState({ foreignJob: null });
     session.connection.disconnect();
   }
 }

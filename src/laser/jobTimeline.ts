@@ -1,4 +1,5 @@
-import type { JobTimeline } from '../../schemas/burnJob';
+import type { JobRecord, JobTimeline } from '../../schemas/burnJob';
+import type { LaserStatus } from './laserStatus';
 
 /** Covers the rounding of the reported percentage. */
 const BYTE_TOLERANCE_FRACTION = 0.001;
@@ -16,7 +17,7 @@ const TAIL_TOLERANCE_FRACTION = 0.15;
  * Returns the span of the timeline in which the controller has read `percent` of the file. It is
  * narrow for a long job, and the whole timeline for one that fits in the planner.
  */
-export function findTimelineSpan(
+function findTimelineSpan(
   { checkpoints, estimatedSeconds }: JobTimeline,
   byteCount: number,
   percent: number,
@@ -49,4 +50,45 @@ export function isTooEarlyToEnd(
     estimatedSeconds * ESTIMATE_TOLERANCE_FRACTION +
       tailSeconds * TAIL_TOLERANCE_FRACTION
   );
+}
+
+/** The time between two status reports, without pauses. */
+interface ReportInterval {
+  seconds: number;
+  /** How much of the timeline it covers at the feed override. */
+  plannedSeconds: number;
+  endMs: number;
+}
+
+/** Moves along the timeline by the clock, within what the bytes read allow, and never backwards. */
+export function advanceProgress(
+  record: JobRecord,
+  { sdJob, feedFactor }: LaserStatus,
+  interval: ReportInterval,
+): JobRecord {
+  const { timeline, gcodeBytes } = record;
+  let { timelineSeconds, remainingSeconds } = record;
+  let percent = sdJob?.percent ?? 0;
+  if (timeline) {
+    const { estimatedSeconds } = timeline;
+    const { minSeconds, maxSeconds } = sdJob
+      ? findTimelineSpan(timeline, gcodeBytes, sdJob.percent)
+      : { minSeconds: 0, maxSeconds: estimatedSeconds };
+    timelineSeconds = Math.max(
+      timelineSeconds,
+      minSeconds,
+      Math.min(timelineSeconds + interval.plannedSeconds, maxSeconds),
+    );
+    remainingSeconds =
+      Math.max(0, estimatedSeconds - timelineSeconds) / feedFactor;
+    percent = (100 * timelineSeconds) / estimatedSeconds || 0;
+  }
+  return {
+    ...record,
+    progress_pct: Math.min(99, Math.max(record.progress_pct, percent)),
+    timelineSeconds,
+    remainingSeconds,
+    elapsedSeconds: record.elapsedSeconds + interval.seconds,
+    measuredAtMs: interval.endMs,
+  };
 }

@@ -6,6 +6,9 @@ const MM_PER_INCH = 25.4;
 /** Covers the rounding of a position to motor steps. */
 const POSITION_TOLERANCE_MM = 0.1;
 
+/** The work offset comes in at least one report of 30. */
+export const MAX_WORK_OFFSET_REPORT_COUNT = 32;
+
 export const ZERO_POINT: Point = { x: 0, y: 0 };
 
 /** A status report in millimetres, completed with the fields that come only every 10 to 30 reports. */

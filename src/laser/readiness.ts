@@ -8,6 +8,7 @@ import type { LaserActivity } from './laserState';
 import { hasJob, isLocked, type LaserStatus } from './laserStatus';
 import { getLaserModeStatus } from './machine';
 import { readFirmware } from './readFirmware';
+import { runWithAbort } from './timeouts';
 
 /** What a procedure works with. `signal` aborts on Stop, on an alarm and when the app leaves the foreground. */
 export interface LaserContext {
@@ -23,7 +24,7 @@ export function runProcedure<Result>(
   procedure: (context: LaserContext) => Promise<Result>,
 ): Promise<Result> {
   return session.activities.run(activity, async signal => {
-    const link = await session.connection.connect();
+    const link = await runWithAbort(signal, session.connection.connect());
     const context = { session, link, signal };
     await assertAtRest(context);
     return procedure(context);

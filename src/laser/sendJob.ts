@@ -25,6 +25,8 @@ export interface BuiltFile {
   filePath: string;
   byteCount: number;
   timeline: JobTimeline | null;
+  /** True when the file's last beam command is `M5`, which is then evidence of its completion. */
+  endsWithBeamOff: boolean;
 }
 
 export interface JobSource {
@@ -144,10 +146,11 @@ export function sendJob(
     const { link, signal } = context;
     const firmware = await prepareToFire(context);
     session.activities.setStep('sending');
-    const { filePath, byteCount, timeline } = await source.buildFile(
-      createMachine(session.options.getProfile(), firmware),
-      signal,
-    );
+    const { filePath, byteCount, timeline, endsWithBeamOff } =
+      await source.buildFile(
+        createMachine(session.options.getProfile(), firmware),
+        signal,
+      );
     throwIfAborted(signal);
     updateRecord({
       state: 'uploading',
@@ -176,7 +179,10 @@ export function sendJob(
     throwIfAborted(signal);
     assertOrigin(context);
     link.runFile(fileName);
-    session.tracker = new JobTracker({ ...record, measuredAtMs: Date.now() });
+    session.tracker = new JobTracker(
+      { ...record, measuredAtMs: Date.now() },
+      endsWithBeamOff,
+    );
     link.requestStatus();
   }).catch(error =>
     updateRecord(

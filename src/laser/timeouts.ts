@@ -53,6 +53,17 @@ export function runWithTimeout<Result>(
   });
 }
 
+/** Rejects with the `cancelled` error as soon as `signal` aborts, leaving `work` to finish by itself. */
+export function runWithAbort<Result>(
+  signal: AbortSignal,
+  work: Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new AppError('cancelled')));
+    work.then(resolve, reject);
+  });
+}
+
 export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }

@@ -71,7 +71,12 @@ const BURN_ACTIONS = {
   burnDisc: app => confirmBurn(app, app.createDiscDesign()),
   burnSquare: app => confirmBurn(app, app.createSquareDesign()),
   burnSquareAtOrigin: app =>
-    confirmBurn(app, app.createSquareDesign(20, { x: 10, y: 10 })),
+    confirmBurn(app, {
+      ...app.createSquareDesign(5, { x: 2.5, y: 2.5 }),
+      settingsOverrides: {
+        score: { power_pct: 50, speed_mmmin: 3000, passes: 10 },
+      },
+    }),
   setOrigin: app => tap(app, setOriginAtHead()),
 };
 
@@ -105,9 +110,10 @@ const FAULTS = {
   ),
 };
 
+/** The closing `G0 X0 Y0` is spared: with the head already there, losing it changes nothing that can be observed. */
 const JOB_FAULTS = Object.fromEntries(
   jobFaultSchema.options.flatMap(fault =>
-    [0, 40, 70, 95].map(percent => [
+    [0, 40, 70, 90].map(percent => [
       `job ${fault} at ${percent}%`,
       ({ laser }) => laser.failNextJob(fault, percent),
     ]),

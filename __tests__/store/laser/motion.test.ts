@@ -174,6 +174,20 @@ describe('frame', () => {
     expect(app.laser.records.movesOutsideJob).toEqual([]);
   });
 
+  it('does not start after a Stop that came while the laser was being checked', async () => {
+    const app = await createReadyApp({ replyDelayMs: 100 });
+    const frame = app.store.dispatch(
+      frameDesign(app.createSquareDesign(), BEAM_ON_FRAME),
+    );
+
+    app.store.dispatch(stopLaser());
+
+    await expect(settlePromise(frame)).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    expect(app.laser.records.movesOutsideJob).toEqual([]);
+  });
+
   it('runs once on a double tap', async () => {
     const app = await createReadyApp();
     const tap = () =>

@@ -148,10 +148,10 @@ describe.each(FAMILY_IDS)('on %s', family => {
 it.each([
   [
     'mks',
-    '$I\n$$\n$Laser/FullPower\n$SD/List\nM5\nG21 G90\n\x90\x99$SD/Run=/NAME\n',
+    '$I\n$$\n$Laser/FullPower\n$SD/List\nM5\nG21 G90\n\x90\x99$SD/Run=/NAME\n$G\n',
   ],
-  ['fluidNc4', '$I\n$$\nM5\nG21 G90\n\x90\x99$SD/Run=/NAME\n'],
-  ['grblHal', '$I\n$$\n$F\n\nM5\nG21 G90\n\x90\x99$F=/NAME\n'],
+  ['fluidNc4', '$I\n$$\nM5\nG21 G90\n\x90\x99$SD/Run=/NAME\n$G\n'],
+  ['grblHal', '$I\n$$\n$F\n\nM5\nG21 G90\n\x90\x99$F=/NAME\n$G\n'],
 ])(
   'sends exactly these bytes for a whole burn on %s',
   async (family, expectedText) => {

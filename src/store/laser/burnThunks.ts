@@ -50,7 +50,7 @@ export function startBurn(subject: BurnSubject): AppThunk<Promise<void>> {
           },
         );
         const timeline = { estimatedSeconds, checkpoints };
-        return { filePath, byteCount, timeline };
+        return { filePath, byteCount, timeline, endsWithBeamOff: true };
       },
       ownFileNames: getState().burn.cardFileNames,
       onOwnFileNamesChange: names => dispatch(setCardFileNames(names)),

@@ -5,8 +5,10 @@ import { isInsideBed } from '../../engine/toolpath/checkJob';
 import { AppError } from '../../errors/AppError';
 import { burnLaserModeTest, traceFrame } from '../../laser/framing';
 import type { LaserSession } from '../../laser/LaserSession';
+import type { LaserActivity } from '../../laser/laserState';
 import * as positioning from '../../laser/positioning';
 import * as readiness from '../../laser/readiness';
+import { runWithAbort } from '../../laser/timeouts';
 import { selectMachine } from '../slices/laserSlice';
 import type { AppThunk } from '../types';
 import { resolveSubjectArtwork } from './burnSubject';
@@ -30,14 +32,13 @@ function withSession<Result>(
  * shown before the origin is set, once the laser is known to be there, and never at the start of a burn.
  */
 function withReminderPermission(
+  activity: LaserActivity,
   procedure: (session: LaserSession) => Promise<unknown>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { notifications }) => {
     const session = dispatch(getLaserSession());
-    if (!session.state.hasOrigin && !session.activities.current) {
-      await session.activities.run('checking', () =>
-        session.connection.connect(),
-      );
+    if (!session.state.hasOrigin) {
+      await readiness.runProcedure(session, activity, async () => {});
       await notifications.requestPermission().catch(() => {});
     }
     await procedure(session);
@@ -46,17 +47,17 @@ function withReminderPermission(
 
 /** Resolves when the laser is ready to burn. Call it before the confirmation opens. */
 export function prepareLaser(): AppThunk<Promise<void>> {
-  return withReminderPermission(session =>
+  return withReminderPermission('checking', session =>
     readiness.runProcedure(session, 'checking', positioning.prepareToFire),
   );
 }
 
 export function setOriginAtHead(): AppThunk<Promise<void>> {
-  return withReminderPermission(positioning.setOriginAtHead);
+  return withReminderPermission('checking', positioning.setOriginAtHead);
 }
 
 export function homeLaser(): AppThunk<Promise<void>> {
-  return withReminderPermission(positioning.homeLaser);
+  return withReminderPermission('homing', positioning.homeLaser);
 }
 
 export function unlockLaser(): AppThunk<Promise<void>> {
@@ -88,8 +89,14 @@ export function frameDesign(
   { shape, isBeamOn, isCutsOnly }: FrameOptions,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    // Run as an activity, so that Stop also cancels a frame whose artwork is still being resolved.
     const { bounds: inkBounds } = await dispatch(
-      resolveSubjectArtwork({ design, isCutsOnly }),
+      getLaserSession(),
+    ).activities.run('framing', signal =>
+      runWithAbort(
+        signal,
+        dispatch(resolveSubjectArtwork({ design, isCutsOnly }, signal)),
+      ),
     );
     if (!inkBounds) {
       throw new AppError('emptyDesign');
@@ -102,7 +109,7 @@ export function frameDesign(
       throw new AppError('designExceedsBed');
     }
     await dispatch(
-      withReminderPermission(session =>
+      withReminderPermission('framing', session =>
         traceFrame(session, {
           bounds,
           shape: isCircle ? 'circle' : 'rectangle',

@@ -1,8 +1,4 @@
-import {
-  isJobOnLaser,
-  isJobPreparing,
-  type BurnJob,
-} from '../../../schemas/burnJob';
+import { isJobOnLaser, type BurnJob } from '../../../schemas/burnJob';
 import type { LaserProfile } from '../../../schemas/laserProfile';
 import { AppError } from '../../errors/AppError';
 import type { LaserNetwork } from '../../laser/Connection';
@@ -13,7 +9,11 @@ import { i18n } from '../../localization/i18n';
 import type { AppServices } from '../../services/AppServices';
 import type { WifiService } from '../../services/deviceServices';
 import { memoizeByServices } from '../../services/memoizeByServices';
-import { selectBurnJob, setBurnJob } from '../slices/burnSlice';
+import {
+  selectBurnJob,
+  selectIsBurnActive,
+  setBurnJob,
+} from '../slices/burnSlice';
 import {
   selectLaserProfile,
   setLaserProfile,
@@ -53,37 +53,45 @@ function createLaserNetwork(
   };
 }
 
-/** Keeps the reminder and the screen lock in step with the job. Neither may make a burn fail. */
-export function syncPhoneWithJob(): AppThunk {
-  return (_dispatch, getState, { device, notifications }) => {
-    const state = selectBurnJob(getState())?.state ?? 'stopped';
+/** A failure of the notification must not affect the burn. */
+export function syncBurnReminder(): AppThunk {
+  return (_dispatch, getState, { notifications }) => {
+    const job = selectBurnJob(getState());
+    const change =
+      job && isJobOnLaser(job.state)
+        ? notifications.showBurnReminder({
+            title: i18n.t('reminder.title'),
+            body: i18n.t('reminder.body'),
+            channelName: i18n.t('reminder.channelName'),
+          })
+        : notifications.cancelBurnReminder();
+    change.catch(() => {});
+  };
+}
+
+/** A locked screen cancels an upload, and can stop a job on grblHAL. */
+export function syncKeepAwake(): AppThunk {
+  return (_dispatch, getState, { device }) => {
+    const job = selectBurnJob(getState());
+    const isBurning = job?.state === 'running' || job?.state === 'paused';
     device.setKeepAwake(
-      isJobPreparing(state) ||
-        state === 'ready' ||
-        (isJobOnLaser(state) && selectMustKeepAppOpen(getState())),
+      isBurning
+        ? selectMustKeepAppOpen(getState())
+        : selectIsBurnActive(getState()),
     );
-    const reminderChange = isJobOnLaser(state)
-      ? notifications.showBurnReminder({
-          title: i18n.t('reminder.title'),
-          body: i18n.t('reminder.body'),
-          channelName: i18n.t('reminder.channelName'),
-        })
-      : notifications.cancelBurnReminder();
-    reminderChange.catch(() => {});
   };
 }
 
 export function publishBurnJob(job: BurnJob): AppThunk {
   return (dispatch, getState) => {
-    const previous = selectBurnJob(getState());
+    const previousState = selectBurnJob(getState())?.state ?? 'stopped';
     const errorMessage = job.failure ? describeFailure(job.failure) : undefined;
     dispatch(setBurnJob({ ...job, errorMessage }));
-    // Showing the reminder again at each pause would sound it again.
-    const isPauseChange = [previous?.state, job.state].every(
-      state => state === 'running' || state === 'paused',
-    );
-    if (job.state !== previous?.state && !isPauseChange) {
-      dispatch(syncPhoneWithJob());
+    if (job.state !== previousState) {
+      dispatch(syncKeepAwake());
+    }
+    if (isJobOnLaser(job.state) !== isJobOnLaser(previousState)) {
+      dispatch(syncBurnReminder());
     }
   };
 }

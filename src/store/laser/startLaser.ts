@@ -3,7 +3,12 @@ import { selectBurnJob } from '../slices/burnSlice';
 import { selectLaserProfile } from '../slices/laserProfileSlice';
 import type { AppThunk } from '../types';
 import { JOB_DIRECTORY } from './burnThunks';
-import { getLaserSession, publishBurnJob, syncPhoneWithJob } from './session';
+import {
+  getLaserSession,
+  publishBurnJob,
+  syncBurnReminder,
+  syncKeepAwake,
+} from './session';
 
 /** Takes up the stored job and reconnects to a known laser. It never starts or resumes a burn. */
 export function startLaser(): AppThunk {
@@ -16,7 +21,8 @@ export function startLaser(): AppThunk {
     } else if (job && isJobOnLaser(job.state)) {
       session.restoreJob(job);
     }
-    dispatch(syncPhoneWithJob());
+    dispatch(syncBurnReminder());
+    dispatch(syncKeepAwake());
     files.removePath(JOB_DIRECTORY).catch(() => {});
 
     device.subscribeToForeground(isInForeground =>
