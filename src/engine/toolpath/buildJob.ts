@@ -4,7 +4,7 @@ import { createTimeSlicer, throwIfAborted, type TaskOptions } from '../task';
 import { checkJob } from './checkJob';
 import { drainPlanner } from './estimateDuration';
 import type { JobEstimate, JobRequest, JobSummary } from './jobTypes';
-import { createMotionPlanner } from './motionPlanner';
+import { createMotionPlanner, type MotionPlanner } from './motionPlanner';
 import { planToolpath } from './planToolpath';
 import type { Stroke } from './strokes';
 import { createTimeline } from './timeline';
@@ -35,6 +35,7 @@ async function streamStrokes(
       const pending = visitStroke(stroke);
       if (pending) {
         await pending;
+        throwIfAborted(options.signal);
       }
       if (slicer.isDue()) {
         await slicer.yieldToUi(fraction);
@@ -49,6 +50,13 @@ async function streamStrokes(
   }
 }
 
+/** The ending's M5 stops the head before it returns to the origin. */
+function finishMotion(planner: MotionPlanner, onMove?: () => void): void {
+  drainPlanner(planner, onMove);
+  planner.moveTo(0, 0, Infinity);
+  drainPlanner(planner, onMove);
+}
+
 /** Returns the duration that `buildJob` reports, without encoding. Throws the same errors. */
 export async function estimateJob(
   request: JobRequest,
@@ -57,8 +65,7 @@ export async function estimateJob(
   const check = checkJob(request);
   const planner = createMotionPlanner(request.machine);
   await streamStrokes(request, options, planner.addStroke);
-  planner.moveTo(0, 0, Infinity);
-  drainPlanner(planner);
+  finishMotion(planner);
   options.onProgress?.(1);
   return { ...check, estimatedSeconds: planner.getElapsedSeconds() };
 }
@@ -102,8 +109,7 @@ export async function buildJob(
   appendText(encoder.encodeEnding());
   await flushText();
 
-  planner.moveTo(0, 0, Infinity);
-  drainPlanner(planner, () => timeline.recordProgress(byteCount));
+  finishMotion(planner, () => timeline.recordProgress(byteCount));
   options.onProgress?.(1);
   return {
     ...check,

@@ -26,8 +26,8 @@ function compareSizes(first: NestingNode, second: NestingNode): number {
 
 /**
  * Groups cuts from the innermost to the outermost. A path counts as inside every larger path whose
- * bounds hold its centre. That includes a slot across an outline and an outline with gaps for tabs,
- * and a false match only changes the order of two unrelated cuts.
+ * bounds hold its centre. That includes a slot across an outline, and a false match only changes
+ * the order of two unrelated cuts.
  */
 export async function groupByNesting(
   polylines: Polyline[],
@@ -76,5 +76,11 @@ export async function groupByNesting(
     groups[node.depth] ??= [];
     groups[node.depth].push(node.polyline);
   });
-  return groups.reverse();
+  // Open paths can together form an outline with gaps for tabs, so they follow the closed ones.
+  return groups
+    .reverse()
+    .flatMap(group => [
+      group.filter(({ isClosed }) => isClosed),
+      group.filter(({ isClosed }) => !isClosed),
+    ]);
 }

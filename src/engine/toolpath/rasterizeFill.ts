@@ -17,16 +17,19 @@ const X_RESOLUTION_UM = 10;
 /** About one beam width. A shorter span is widened to this, or it would leave no visible mark. */
 const MIN_SPAN_UM = 100;
 
-/** Edges closer together than this fraction of a row coincide, and enclose no ink. */
-const MIN_THICKNESS_ROWS = 0.01;
+/** Edges closer together than this coincide but for rounding, and enclose no ink. */
+const MIN_THICKNESS_UM = 2;
 
 const EDGES_PER_BATCH = 32;
 
-/** The part of a shallow edge between two scan rows. `y` is in rows, and `left` and `right` in µm. */
+/** The part of a shallow edge between two scan rows. X is in micrometres and Y in rows. */
 interface EdgePiece {
   left: number;
   right: number;
-  y: number;
+  /** The edge is the line `y = gradient · x + intercept`. */
+  gradient: number;
+  intercept: number;
+  /** 1 for an edge that runs to the right, else -1. */
   sign: number;
 }
 
@@ -71,16 +74,17 @@ function addEdges(
     const slope = (highX - lowX) / (highY - lowY);
     const isShallow = Math.abs(slope) >= pitchUm;
 
-    let previousX = snapX(lowX);
-    let previousY = lowY;
+    let previousX = snapX(Math.round(lowX));
     for (let row = Math.ceil(lowY); ; row++) {
       const isCrossed = row < highY;
-      const x = snapX(isCrossed ? lowX + (row - lowY) * slope : highX);
-      if (isShallow && x !== previousX) {
+      const x = Math.round(isCrossed ? lowX + (row - lowY) * slope : highX);
+      const snappedX = isShallow ? snapX(x) : previousX;
+      if (snappedX !== previousX) {
         appendEntry(table.pieces, row - 1, {
-          left: Math.min(previousX, x),
-          right: Math.max(previousX, x),
-          y: (previousY + Math.min(row, highY)) / 2,
+          left: Math.min(previousX, snappedX),
+          right: Math.max(previousX, snappedX),
+          gradient: 1 / slope,
+          intercept: lowY - lowX / slope,
           sign: ring[to] > ring[from] ? 1 : -1,
         });
       }
@@ -88,15 +92,14 @@ function addEdges(
         break;
       }
       appendEntry(table.crossings, row, 2 * x + (isRising ? 1 : 0));
-      previousX = x;
-      previousY = row;
+      previousX = snappedX;
     }
   }
 }
 
 function appendVisibleSpan(spans: Spans, start: number, end: number): void {
-  const padding = snapX(Math.max(0, MIN_SPAN_UM - (end - start)) / 2);
-  appendSpan(spans, start - padding, end + padding);
+  const padding = Math.max(0, MIN_SPAN_UM - (end - start)) / 2;
+  appendSpan(spans, snapX(start - padding), snapX(end + padding));
 }
 
 /** Applies the non-zero winding rule to one row. */
@@ -111,7 +114,7 @@ function resolveCrossings(crossings: number[]): Spans {
       start = x;
     }
     winding += crossings[index] & 1 ? 1 : -1;
-    if (winding === 0 && x > start) {
+    if (winding === 0 && x - start >= MIN_THICKNESS_UM) {
       appendVisibleSpan(spans, start, x);
     }
   }
@@ -127,6 +130,7 @@ function addDropouts(
   rows: SpanRows,
   frontRow: number,
   pieces: EdgePiece[],
+  pitchUm: number,
 ): void {
   const extents: Spans = [];
   pieces.sort((a, b) => a.left - b.left);
@@ -137,11 +141,14 @@ function addDropouts(
   );
   for (let index = 0; index < missed.length; index += 2) {
     const middle = (missed[index] + missed[index + 1]) / 2;
-    const edges = pieces.filter(
-      ({ left, right }) => left <= middle && middle < right,
-    );
+    const edges = pieces
+      .filter(({ left, right }) => left <= middle && middle < right)
+      .map(({ gradient, intercept, sign }) => ({
+        y: gradient * middle + intercept,
+        sign,
+      }));
     const thickness = edges.reduce((sum, { y, sign }) => sum + y * sign, 0);
-    if (Math.abs(thickness) >= MIN_THICKNESS_ROWS) {
+    if (Math.abs(thickness) * pitchUm >= MIN_THICKNESS_UM) {
       const meanY = edges.reduce((sum, { y }) => sum + y, 0) / edges.length;
       const spans: Spans = [];
       appendVisibleSpan(spans, missed[index], missed[index + 1]);
@@ -172,7 +179,7 @@ export async function rasterizeFill(
     addToRow(rows, row, resolveCrossings(crossings)),
   );
   await forEachSliced(table.pieces, slicer, ([row, pieces]) =>
-    addDropouts(dropouts, rows, row, pieces),
+    addDropouts(dropouts, rows, row, pieces, pitchUm),
   );
   await forEachSliced(dropouts, slicer, ([row, spans]) =>
     addToRow(rows, row, spans),
