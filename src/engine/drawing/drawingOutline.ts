@@ -1,14 +1,16 @@
 import type { DrawingStroke } from '../../../schemas/pathFile';
 import type { Outline } from '../artwork/outline';
+import { calculateBounds } from '../geometry/bounds';
 import {
   clipPolylines,
   simplifyCoordinates,
   subtractRings,
 } from '../geometry/clipper';
+import { cropRings } from '../geometry/cropRings';
 import { appendQuadratic, CURVE_TOLERANCE_MM } from '../geometry/curves';
 import { calculateLength } from '../geometry/polygon';
 import { createRoundStyle, strokePolylines } from '../geometry/stroke';
-import type { Coordinates } from '../geometry/types';
+import type { Bounds, Coordinates } from '../geometry/types';
 import { createTimeSlicer } from '../task';
 
 /** Runs a curve through the midpoints of the touch samples, which removes their jitter and corners. */
@@ -33,15 +35,15 @@ export function smoothStroke(samples: Coordinates): Coordinates {
     : samples;
 }
 
+/** What is left of one pen stroke. */
+type Mark = Required<Outline> & { bounds: Bounds };
+
 interface OutlinedDrawing {
   strokes: DrawingStroke[];
-  outline: Required<Outline>;
+  marks: Mark[];
 }
 
-const EMPTY_DRAWING: OutlinedDrawing = {
-  strokes: [],
-  outline: { rings: [], linePaths: [] },
-};
+const EMPTY_DRAWING: OutlinedDrawing = { strokes: [], marks: [] };
 
 /** The editor outlines a drawing again after each stroke, so only the new stroke should cost time. */
 let latestDrawing = EMPTY_DRAWING;
@@ -57,23 +59,23 @@ function isSameStroke(first: DrawingStroke, second?: DrawingStroke): boolean {
   );
 }
 
-function addStroke(
-  { rings, linePaths }: Required<Outline>,
-  { tool, width_mm, coordinates }: DrawingStroke,
-): Required<Outline> {
+function createMark({ width_mm, coordinates }: DrawingStroke): Mark | null {
   const path = { coordinates: smoothStroke(coordinates), isClosed: false };
-  const strokeRings = strokePolylines([path], createRoundStyle(width_mm));
-  if (tool === 'eraser') {
-    return {
-      rings: subtractRings(rings, strokeRings),
-      linePaths: clipPolylines(linePaths, strokeRings, 'outside'),
-    };
-  }
+  const rings = strokePolylines([path], createRoundStyle(width_mm));
+  const bounds = calculateBounds(rings);
   const isDot = calculateLength(path) === 0;
-  return {
-    rings: [...rings, ...strokeRings],
-    linePaths: isDot ? linePaths : [...linePaths, path],
-  };
+  return bounds && { rings, linePaths: isDot ? [] : [path], bounds };
+}
+
+function eraseMark(mark: Mark, eraser: Mark): Mark {
+  const eraserRings = cropRings(eraser.rings, mark.bounds);
+  return eraserRings.length > 0
+    ? {
+        rings: subtractRings(mark.rings, eraserRings),
+        linePaths: clipPolylines(mark.linePaths, eraserRings, 'outside'),
+        bounds: mark.bounds,
+      }
+    : mark;
 }
 
 /** A score or a cut follows the middle of each pen stroke. */
@@ -85,13 +87,26 @@ export async function createDrawingOutline(
     isSameStroke(stroke, strokes[index]),
   );
   const start = isContinuation ? latestDrawing : EMPTY_DRAWING;
-  let { outline } = start;
+  const marks = [...start.marks];
   for (const stroke of strokes.slice(start.strokes.length)) {
-    outline = addStroke(outline, stroke);
+    const mark = createMark(stroke);
+    if (mark && stroke.tool === 'pen') {
+      marks.push(mark);
+    } else if (mark) {
+      for (const [index, penMark] of marks.entries()) {
+        marks[index] = eraseMark(penMark, mark);
+        if (slicer.isDue()) {
+          await slicer.yieldToUi();
+        }
+      }
+    }
     if (slicer.isDue()) {
       await slicer.yieldToUi();
     }
   }
-  latestDrawing = { strokes: [...strokes], outline };
-  return outline;
+  latestDrawing = { strokes: [...strokes], marks };
+  return {
+    rings: marks.flatMap(mark => mark.rings),
+    linePaths: marks.flatMap(mark => mark.linePaths),
+  };
 }

@@ -5,6 +5,7 @@ export interface BoundsGrid {
   cellCount: number;
   /** Returns the indices of the cells that `bounds` touches. The edge cells extend without limit. */
   listCells(bounds: Bounds): number[];
+  getCellBounds(cellIndex: number): Bounds;
 }
 
 /** A uniform spatial index of `sideCellCount` by `sideCellCount` cells over `extent`. */
@@ -18,6 +19,16 @@ export function createBoundsGrid(
     Math.max(0, Math.min(sideCellCount - 1, Math.floor(distance / cellSize)));
   return {
     cellCount: sideCellCount ** 2,
+    getCellBounds(cellIndex) {
+      const column = cellIndex % sideCellCount;
+      const row = Math.floor(cellIndex / sideCellCount);
+      return {
+        minX: extent.minX + column * cellWidth,
+        minY: extent.minY + row * cellHeight,
+        maxX: extent.minX + (column + 1) * cellWidth,
+        maxY: extent.minY + (row + 1) * cellHeight,
+      };
+    },
     listCells({ minX, minY, maxX, maxY }) {
       const firstColumn = toCell(minX - extent.minX, cellWidth);
       const lastColumn = toCell(maxX - extent.minX, cellWidth);

@@ -55,7 +55,7 @@ export function flattenPathSegments(
   let y = 0;
 
   function startSubpath(hasCloseCommand: boolean): void {
-    if (coordinates.length > 2) {
+    if (coordinates.length > 2 || hasCloseCommand) {
       polylines.push(createPolyline(coordinates, hasCloseCommand, tolerance));
     }
     x = startX;

@@ -35,9 +35,9 @@ export interface AreaClipper {
   ): Polyline[];
 }
 
-const MAX_TILE_VERTEX_COUNT = 6000;
+const MAX_TILE_VERTEX_COUNT = 2000;
 /** Many coincident edges never separate, however small the tile. */
-const MAX_TILE_DEPTH = 10;
+const MAX_TILE_DEPTH = 12;
 /** Cropping a vertex costs about this fraction of clipping it. */
 const CROP_COST_RATIO = 0.05;
 

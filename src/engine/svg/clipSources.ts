@@ -1,20 +1,18 @@
-import {
-  getBoundsHeight,
-  getBoundsWidth,
-  mergeBounds,
-} from '../geometry/bounds';
+import { getBoundsHeight, getBoundsWidth } from '../geometry/bounds';
 import {
   calculateDeterminant,
   IDENTITY_MATRIX,
   invertMatrix,
   multiplyMatrices,
 } from '../geometry/matrix';
+import { flattenPathSegments } from '../geometry/pathData';
+import { listCoordinates } from '../geometry/polygon';
 import type { Matrix } from '../geometry/types';
 import { WHITE_HEX } from './color';
 import { readTransform } from './elementTransform';
 import { findReferencedElement, isExternalUrl } from './references';
 import type { Renderer, RenderState } from './renderState';
-import { measureSegments, type Clip, type Shape } from './shape';
+import { calculateFiniteBounds, type Clip, type Shape } from './shape';
 import { createRectangleSegments } from './shapeSegments';
 import { inheritStyle, type Style } from './style';
 import type { SvgElement } from './types';
@@ -55,15 +53,13 @@ function createBoundingBoxMatrix(shapes: Shape[], matrix: Matrix): Matrix {
     return IDENTITY_MATRIX;
   }
   const inverse = invertMatrix(matrix);
-  const box = mergeBounds(
-    shapes.map(shape =>
-      measureSegments(
-        shape.segments,
-        multiplyMatrices(inverse, shape.matrix),
-        BOUNDING_BOX_TOLERANCE,
-      ),
-    ),
+  const polylines = shapes.flatMap(shape =>
+    flattenPathSegments(shape.segments, {
+      matrix: multiplyMatrices(inverse, shape.matrix),
+      tolerance: BOUNDING_BOX_TOLERANCE,
+    }),
   );
+  const box = calculateFiniteBounds(listCoordinates(polylines));
   return box
     ? [getBoundsWidth(box), 0, 0, getBoundsHeight(box), box.minX, box.minY]
     : IDENTITY_MATRIX;

@@ -82,10 +82,11 @@ export function createColorResolver(
 ): ColorResolver {
   const colorsByKey = new Map<string, PaintColor | null>();
 
-  function parsePaint(paint: string): RgbaColor | null {
+  function parsePaint(paint: string, isFill: boolean): RgbaColor | null {
     const url = parseUrl(paint);
     if (url === undefined) {
-      return parseColor(paint);
+      // A browser also draws an unknown fill colour, in the initial black.
+      return parseColor(paint) ?? (isFill ? parseColor('black') : null);
     }
     const server = findReferencedElement(document, url);
     if (server?.name.endsWith('Gradient')) {
@@ -106,16 +107,16 @@ export function createColorResolver(
 
   return (property, { properties, opacity: groupOpacity }) => {
     const value = properties[property];
-    if (value === 'none') {
+    if (value.toLowerCase() === 'none') {
       return null;
     }
     const paint =
       value.toLowerCase() === 'currentcolor' ? properties.color : value;
     const opacity =
       groupOpacity * parseOpacity(properties[`${property}-opacity`]);
-    const key = `${opacity} ${paint}`;
+    const key = `${property} ${opacity} ${paint}`;
     if (!colorsByKey.has(key)) {
-      const color = parsePaint(paint);
+      const color = parsePaint(paint, property === 'fill');
       colorsByKey.set(key, color && blendWithWhite(color, opacity));
     }
     return colorsByKey.get(key) ?? null;

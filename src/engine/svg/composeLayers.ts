@@ -1,7 +1,6 @@
 import type { LineLayer, VectorLayer } from '../artwork/types';
 import { expandBounds } from '../geometry/bounds';
 import { offsetRings, unionRings } from '../geometry/clipper';
-import { cropRings } from '../geometry/cropRings';
 import { toClosedPolylines } from '../geometry/polygon';
 import { createRoundStyle, strokePolylines } from '../geometry/stroke';
 import type { Coordinates, Polyline } from '../geometry/types';
@@ -54,11 +53,25 @@ export async function composeLayers(
   }
   const slicer = createTimeSlicer(options);
   const clipper = createAreaClipper(slicer);
-  const knockOuts = createKnockOuts(extent, clipper);
   const operations = completeOperations(drawing, operationsByColor);
   const getOperation = (paint: SvgPaint) => operations[getColorKey(paint)];
-  const isIgnoredFill = (paint: SvgPaint) =>
-    !paint.stroke && getOperation(paint) === 'ignore';
+  const hidesEngraving = (paint: SvgPaint) =>
+    paint.isOpaque &&
+    (paint.stroke
+      ? getOperation(paint) === 'ignore' && !paint.stroke.isHairline
+      : getOperation(paint) !== 'engrave');
+  const hidesLines = (paint: SvgPaint) =>
+    paint.isOpaque && !paint.stroke && getOperation(paint) === 'ignore';
+  const areaKnockOuts = createKnockOuts(
+    paints.filter(hidesEngraving),
+    extent,
+    clipper,
+  );
+  const lineKnockOuts = createKnockOuts(
+    paints.filter(hidesLines),
+    extent,
+    clipper,
+  );
 
   const areas: Area[] = [];
   const lines: Record<LineOperation, Polyline[][]> = { score: [], cut: [] };
@@ -76,7 +89,7 @@ export async function composeLayers(
           expandBounds(paint.bounds, width),
         ]
       : [paint.rings, paint.bounds];
-    const hidden = await knockOuts.listRings(bounds);
+    const hidden = await areaKnockOuts.listRings(bounds);
     areas.push(
       hidden.length > 0
         ? {
@@ -89,7 +102,7 @@ export async function composeLayers(
   }
 
   async function addOutlinedFill(paint: SvgPaint): Promise<void> {
-    const hidden = await knockOuts.listRings(paint.bounds, isIgnoredFill);
+    const hidden = await lineKnockOuts.listRings(paint.bounds);
     const colorRings = outlinedRingsByColor.get(getColorKey(paint)) ?? [];
     colorRings.push(await clipper.subtract(paint.rings, hidden));
     outlinedRingsByColor.set(getColorKey(paint), colorRings);
@@ -97,8 +110,7 @@ export async function composeLayers(
 
   async function listVisibleLines(paint: SvgPaint): Promise<Polyline[]> {
     const centerLines = paint.stroke?.centerLines ?? [];
-    const hidden = cropRings(
-      await knockOuts.listRings(paint.bounds, isIgnoredFill),
+    const hidden = await lineKnockOuts.listRings(
       expandBounds(paint.bounds, 2 * EDGE_MARGIN),
     );
     // Shrunk, so that a line along the edge of a white shape stays whole.
@@ -128,9 +140,11 @@ export async function composeLayers(
         lines[operation].push(await listVisibleLines(paint));
       }
     }
-    const isArea = operation === 'ignore' || !paint.stroke;
-    if (operation !== 'engrave' && isArea && paint.isOpaque) {
-      knockOuts.add(paint);
+    if (hidesEngraving(paint)) {
+      areaKnockOuts.add(paint);
+    }
+    if (hidesLines(paint)) {
+      lineKnockOuts.add(paint);
     }
     if (slicer.isDue()) {
       await slicer.yieldToUi(1 - index / paints.length);
@@ -151,5 +165,5 @@ export async function composeLayers(
         : [];
     },
   );
-  return [...packFillLayers(areas, extent), ...lineLayers];
+  return [...(await packFillLayers(areas, extent, slicer)), ...lineLayers];
 }

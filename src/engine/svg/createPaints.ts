@@ -27,8 +27,9 @@ import type { AddNotice, SvgPaint } from './types';
 export interface PaintOptions {
   /** Maps the page's pixels to drawing units. */
   pageMatrix: Matrix;
-  /** In drawing units, as is `maxHairlineWidth`. */
+  /** In drawing units, as are `tolerance` and `maxHairlineWidth`. */
   pageBounds: Bounds | null;
+  tolerance: number;
   maxHairlineWidth: number;
   addNotice: AddNotice;
   slicer: TimeSlicer;
@@ -42,10 +43,17 @@ const PAGE_MARGIN_RATIO = 0.01;
 /** Flattens and clips `shapes`. What is not visible yields no paint. */
 export async function createPaints(
   shapes: Shape[],
-  { pageMatrix, pageBounds, maxHairlineWidth, addNotice, slicer }: PaintOptions,
+  {
+    pageMatrix,
+    pageBounds,
+    tolerance,
+    maxHairlineWidth,
+    addNotice,
+    slicer,
+  }: PaintOptions,
 ): Promise<SvgPaint[]> {
   const clipper = createAreaClipper(slicer);
-  const flattenShape = createShapeFlattener(pageMatrix);
+  const flattenShape = createShapeFlattener(pageMatrix, tolerance);
   const resolveRegion = createRegionResolver(clipper, flattenShape);
   const page =
     pageBounds &&

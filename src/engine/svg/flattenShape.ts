@@ -1,5 +1,4 @@
 import { AppError } from '../../errors/AppError';
-import { CURVE_TOLERANCE_MM } from '../geometry/curves';
 import { dashPolyline } from '../geometry/dash';
 import {
   calculateMaxScale,
@@ -39,8 +38,11 @@ export type ShapeFlattener = (shape: Shape) => FlatShape;
 /** A dash becomes two vertices of centre line and a ring of its own. */
 const VERTICES_PER_DASH = 10;
 
-/** `pageMatrix` maps the page's pixels to drawing units. */
-export function createShapeFlattener(pageMatrix: Matrix): ShapeFlattener {
+/** `pageMatrix` maps the page's pixels to drawing units, which `tolerance` is in. */
+export function createShapeFlattener(
+  pageMatrix: Matrix,
+  tolerance: number,
+): ShapeFlattener {
   let vertexCount = 0;
 
   function addVertices(addedCount: number): void {
@@ -72,13 +74,17 @@ export function createShapeFlattener(pageMatrix: Matrix): ShapeFlattener {
       return { fillRings: [], stroke: null };
     }
     if (!stroke) {
-      const fillRings = toRings(flattenPathSegments(segments, { matrix }));
+      const fillRings = toRings(
+        flattenPathSegments(segments, { matrix, tolerance }),
+      );
       addVertices(countVertices(fillRings));
       return { fillRings: fill ? fillRings : [], stroke: null };
     }
     // A stroke is built in user units, so that a skew or a stretch distorts its width too.
-    const tolerance = CURVE_TOLERANCE_MM / calculateMaxScale(matrix);
-    const polylines = flattenPathSegments(segments, { tolerance });
+    const userTolerance = tolerance / calculateMaxScale(matrix);
+    const polylines = flattenPathSegments(segments, {
+      tolerance: userTolerance,
+    });
     addVertices(countVertices(listCoordinates(polylines)));
     const dashes = applyDashes(polylines, stroke);
     return {
@@ -87,7 +93,7 @@ export function createShapeFlattener(pageMatrix: Matrix): ShapeFlattener {
         centerLines: transformPolylines(dashes, matrix),
         width: stroke.width * calculateMeanScale(matrix),
         createRings() {
-          const rings = strokePolylines(dashes, stroke, tolerance);
+          const rings = strokePolylines(dashes, stroke, userTolerance);
           addVertices(countVertices(rings));
           return orientRings(transformRings(rings, matrix));
         },

@@ -1,25 +1,21 @@
 import { AppError } from '../../errors/AppError';
 import {
   calculateBounds,
-  calculateOverlap,
-  expandBounds,
   getBoundsCenter,
   getBoundsRing,
   getLongerSide,
   mergeBounds,
 } from '../geometry/bounds';
+import { CURVE_TOLERANCE_MM } from '../geometry/curves';
 import {
-  calculateMeanScale,
   createScale,
   createTranslation,
   multiplyMatrices,
   transformCoordinates,
 } from '../geometry/matrix';
-import type { Bounds } from '../geometry/types';
 import { createTimeSlicer, type TaskOptions, type TimeSlicer } from '../task';
 import type { FontLoader } from '../text/fontLoader';
 import { applyCascade } from './cascade';
-import { WHITE_HEX } from './color';
 import { createPaints } from './createPaints';
 import { decodeMarkup } from './decodeMarkup';
 import { MAX_SVG_BYTE_COUNT, MAX_SVG_MEGABYTES } from './limits';
@@ -27,16 +23,18 @@ import { listColors, mergeSimilarColors } from './palette';
 import { parseDocument } from './parseDocument';
 import { assertFiniteExpansion } from './references';
 import { renderDocument } from './renderDocument';
-import { measureSegments, type Shape } from './shape';
+import { surveyShapes } from './surveyShapes';
 import type { AddNotice, SvgDrawing, SvgNotice } from './types';
 import { MM_PER_INCH } from './values';
-import { readPage, type Page } from './viewport';
+import { readPage } from './viewport';
 
 /**
  * The artwork's longer side, in drawing units. Curves are flattened at this size whatever the
  * file's own, so that a 24 px icon is still smooth when it is burnt at 200 mm.
  */
 const DRAWING_SIZE = 200;
+/** In drawing units. Only a file crowded with long curves is flattened this coarsely. */
+const MAX_TOLERANCE = 0.1;
 /** Covers the default pens of Inkscape and CorelDRAW, and the lines of box generators. */
 const MAX_HAIRLINE_WIDTH_MM = 0.3;
 /** Without a physical size, the one-pixel line of a small icon is wide, not a hairline. */
@@ -46,36 +44,6 @@ export function assertSvgSize(byteCount: number): void {
   if (byteCount > MAX_SVG_BYTE_COUNT) {
     throw new AppError('svgTooLarge', { maxMegabytes: MAX_SVG_MEGABYTES });
   }
-}
-
-/** Returns the rough bounds of what may burn, in the page's pixels. */
-async function estimateContentBounds(
-  shapes: Shape[],
-  page: Page,
-  slicer: TimeSlicer,
-): Promise<{ finiteShapes: Shape[]; bounds: Bounds | null }> {
-  const tolerance = Math.max(page.size.width, page.size.height) / 100;
-  const finiteShapes: Shape[] = [];
-  const inkBounds: Array<Bounds | null> = [];
-  const whiteBounds: Array<Bounds | null> = [];
-  for (const shape of shapes) {
-    const { segments, matrix, fill, stroke } = shape;
-    const bounds =
-      (fill || stroke) && measureSegments(segments, matrix, tolerance);
-    if (bounds) {
-      const margin = ((stroke?.width ?? 0) * calculateMeanScale(matrix)) / 2;
-      const painted = expandBounds(bounds, margin);
-      finiteShapes.push(shape);
-      (!stroke && fill?.hex === WHITE_HEX ? whiteBounds : inkBounds).push(
-        page.bounds ? calculateOverlap(painted, page.bounds) : painted,
-      );
-    }
-    if (slicer.isDue()) {
-      await slicer.yieldToUi();
-    }
-  }
-  const bounds = mergeBounds(inkBounds) ?? mergeBounds(whiteBounds);
-  return { finiteShapes, bounds };
 }
 
 async function readDrawing(
@@ -104,12 +72,12 @@ async function readDrawing(
   slicer = await startStage(0.2, 0.6);
   const tools = { addNotice, loadFont, slicer };
   const { shapes, bitmaps } = await renderDocument(document, page, tools);
-  const content = await estimateContentBounds(shapes, page, slicer);
+  const survey = await surveyShapes(shapes, page, slicer);
   const scale =
     DRAWING_SIZE /
-    ((content.bounds && getLongerSide(content.bounds)) || page.size.width);
-  const center = content.bounds
-    ? getBoundsCenter(content.bounds)
+    ((survey.bounds && getLongerSide(survey.bounds)) || page.size.width);
+  const center = survey.bounds
+    ? getBoundsCenter(survey.bounds)
     : { x: 0, y: 0 };
   const pageMatrix = multiplyMatrices(
     createScale(scale, -scale),
@@ -118,7 +86,11 @@ async function readDrawing(
   const mmPerUnit = MM_PER_INCH / page.dpi / scale;
 
   const paints = mergeSimilarColors(
-    await createPaints(content.finiteShapes, {
+    await createPaints(survey.shapes, {
+      tolerance: Math.min(
+        MAX_TOLERANCE,
+        Math.max(CURVE_TOLERANCE_MM, survey.minTolerance * scale),
+      ),
       pageMatrix,
       pageBounds:
         page.bounds &&

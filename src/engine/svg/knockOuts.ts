@@ -1,64 +1,108 @@
-import { intersectsBounds } from '../geometry/bounds';
+import { getLongerSide, intersectsBounds } from '../geometry/bounds';
 import { createBoundsGrid } from '../geometry/boundsGrid';
+import { cropRings } from '../geometry/cropRings';
+import { countVertices } from '../geometry/polygon';
 import type { Bounds, Coordinates } from '../geometry/types';
 import type { AreaClipper } from './areaClipper';
 import type { SvgPaint } from './types';
 
-/** The paints that hide earlier ones. Add them front to back. */
+/** The area that hides earlier paints. Add its paints front to back. */
 export interface KnockOuts {
   add(paint: SvgPaint): void;
-  /** Returns the oriented rings of the added paints that touch `bounds` and pass `isIncluded`. */
-  listRings(
-    bounds: Bounds,
-    isIncluded?: (paint: SvgPaint) => boolean,
-  ): Promise<Coordinates[]>;
+  /** Returns oriented rings that are exact inside `bounds`; none when nothing is hidden there. */
+  listRings(bounds: Bounds): Promise<Coordinates[]>;
 }
 
-const GRID_SIDE_CELL_COUNT = 32;
+/**
+ * Holds the knock-outs' part of one cell. Overlapping parts are united from time to time, so that a
+ * deep stack of them costs a later paint no more than its visible edge does.
+ */
+interface Cell {
+  /** Added, but not yet needed by a paint under them. */
+  pendingPaints: SvgPaint[];
+  rings: Coordinates[];
+  /** Handed out since the last union. A union pays once this exceeds the vertices that it reads. */
+  listedVertexCount: number;
+  hasOverlaps: boolean;
+}
 
+const MAX_SIDE_CELL_COUNT = 64;
+
+/** `paints` are all those that may be added; their mean size sets the size of a cell. */
 export function createKnockOuts(
+  paints: SvgPaint[],
   extent: Bounds,
   clipper: AreaClipper,
 ): KnockOuts {
-  const grid = createBoundsGrid(extent, GRID_SIDE_CELL_COUNT);
-  const paintsByCell = Array.from(
-    { length: grid.cellCount },
-    (): SvgPaint[] => [],
+  const sideSum = paints.reduce(
+    (sum, { bounds }) => sum + getLongerSide(bounds),
+    0,
   );
+  const sideCellCount = Math.min(
+    MAX_SIDE_CELL_COUNT,
+    Math.sqrt(paints.length),
+    (getLongerSide(extent) * paints.length) / sideSum,
+  );
+  const grid = createBoundsGrid(extent, Math.ceil(sideCellCount) || 1);
+  const cells = new Map<number, Cell>();
   const orientedRings = new Map<SvgPaint, Coordinates[]>();
-  let isEmpty = true;
 
-  function findPaints(bounds: Bounds): Set<SvgPaint> {
-    const paints = new Set<SvgPaint>();
-    for (const cell of isEmpty ? [] : grid.listCells(bounds)) {
-      for (const paint of paintsByCell[cell]) {
-        if (intersectsBounds(paint.bounds, bounds)) {
-          paints.add(paint);
-        }
-      }
+  async function getOrientedRings(paint: SvgPaint): Promise<Coordinates[]> {
+    const rings =
+      orientedRings.get(paint) ??
+      (paint.isOriented
+        ? paint.rings
+        : await clipper.normalize(paint.rings, 'nonzero'));
+    orientedRings.set(paint, rings);
+    return rings;
+  }
+
+  async function listCellRings(cell: Cell, cellIndex: number, bounds: Bounds) {
+    const isNeeded = (paint: SvgPaint) =>
+      intersectsBounds(paint.bounds, bounds);
+    for (const paint of cell.pendingPaints.filter(isNeeded)) {
+      const rings = await getOrientedRings(paint);
+      cell.hasOverlaps ||= cell.rings.length > 0;
+      cell.rings = cell.rings.concat(
+        cropRings(rings, grid.getCellBounds(cellIndex)),
+      );
     }
-    return paints;
+    cell.pendingPaints = cell.pendingPaints.filter(paint => !isNeeded(paint));
+    if (
+      cell.hasOverlaps &&
+      cell.listedVertexCount > countVertices(cell.rings)
+    ) {
+      cell.rings = await clipper.normalize(cell.rings, 'nonzero');
+      cell.listedVertexCount = 0;
+      cell.hasOverlaps = false;
+    }
+    const rings = cropRings(cell.rings, bounds);
+    cell.listedVertexCount += countVertices(rings);
+    return rings;
   }
 
   return {
     add(paint) {
-      isEmpty = false;
-      for (const cell of grid.listCells(paint.bounds)) {
-        paintsByCell[cell].push(paint);
+      for (const cellIndex of grid.listCells(paint.bounds)) {
+        const cell = cells.get(cellIndex) ?? {
+          pendingPaints: [],
+          rings: [],
+          listedVertexCount: 0,
+          hasOverlaps: false,
+        };
+        cell.pendingPaints.push(paint);
+        cells.set(cellIndex, cell);
       }
     },
-    async listRings(bounds, isIncluded = () => true) {
-      const ringsByPaint: Coordinates[][] = [];
-      for (const paint of [...findPaints(bounds)].filter(isIncluded)) {
-        if (!paint.isOriented && !orientedRings.has(paint)) {
-          orientedRings.set(
-            paint,
-            await clipper.normalize(paint.rings, 'nonzero'),
-          );
+    async listRings(bounds) {
+      const ringsByCell: Coordinates[][] = [];
+      for (const cellIndex of grid.listCells(bounds)) {
+        const cell = cells.get(cellIndex);
+        if (cell) {
+          ringsByCell.push(await listCellRings(cell, cellIndex, bounds));
         }
-        ringsByPaint.push(orientedRings.get(paint) ?? paint.rings);
       }
-      return ringsByPaint.flat();
+      return ringsByCell.flat();
     },
   };
 }

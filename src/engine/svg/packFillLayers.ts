@@ -1,6 +1,7 @@
 import type { FillLayer } from '../artwork/types';
 import { createBoundsGrid } from '../geometry/boundsGrid';
 import type { Bounds } from '../geometry/types';
+import type { TimeSlicer } from '../task';
 import type { SvgPaint } from './types';
 
 export type Area = Pick<SvgPaint, 'rings' | 'bounds' | 'isOriented'>;
@@ -13,7 +14,11 @@ const LAYERS_PER_SET = 31;
  * Puts `areas` in few layers without a union. Rings of opposite direction would cancel where they
  * overlap, so an area that is not oriented shares a layer only with areas that it cannot touch.
  */
-export function packFillLayers(areas: Area[], extent: Bounds): FillLayer[] {
+export async function packFillLayers(
+  areas: Area[],
+  extent: Bounds,
+  slicer: TimeSlicer,
+): Promise<FillLayer[]> {
   const grid = createBoundsGrid(extent, GRID_SIDE_CELL_COUNT);
   const usedLayerMasks = new Int32Array(grid.cellCount);
   const areasByLayer: Area[][] = [[]];
@@ -41,6 +46,9 @@ export function packFillLayers(areas: Area[], extent: Bounds): FillLayer[] {
   for (const area of areas) {
     const layerIndex = area.isOriented ? 0 : claimLayerIndex(area.bounds);
     (areasByLayer[layerIndex] ??= []).push(area);
+    if (slicer.isDue()) {
+      await slicer.yieldToUi();
+    }
   }
   return areasByLayer
     .map(layerAreas => layerAreas.flatMap(area => area.rings))

@@ -1,10 +1,9 @@
 import { calculateBounds } from '../geometry/bounds';
 import type { FillRuleName } from '../geometry/clipper';
 import { calculateMeanScale } from '../geometry/matrix';
-import { flattenPathSegments, type PathSegments } from '../geometry/pathData';
-import { listCoordinates } from '../geometry/polygon';
+import type { PathSegments } from '../geometry/pathData';
 import type { StrokeStyle } from '../geometry/stroke';
-import type { Bounds, Matrix } from '../geometry/types';
+import type { Bounds, Coordinates, Matrix } from '../geometry/types';
 import type { ColorResolver, PaintColor } from './color';
 import type { Style } from './style';
 import { parseLength, parseLengths } from './values';
@@ -79,17 +78,9 @@ export function readStroke(
     : null;
 }
 
-/** Returns the bounds of `segments` under `matrix`; null when a coordinate is not finite. */
-export function measureSegments(
-  segments: PathSegments,
-  matrix: Matrix,
-  tolerance: number,
-): Bounds | null {
-  const bounds = calculateBounds(
-    listCoordinates(flattenPathSegments(segments, { matrix, tolerance })),
-  );
-  return bounds &&
-    Number.isFinite(bounds.maxX - bounds.minX + bounds.maxY - bounds.minY)
-    ? bounds
+/** Returns null when `paths` is empty or has a coordinate that is not finite. */
+export function calculateFiniteBounds(paths: Coordinates[]): Bounds | null {
+  return paths.every(path => path.every(Number.isFinite))
+    ? calculateBounds(paths)
     : null;
 }

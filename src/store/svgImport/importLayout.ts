@@ -1,6 +1,7 @@
 import type { FitTarget } from '../../../schemas/design';
 import type { DesignObject } from '../../../schemas/designObject';
 import { getObjectMatrix } from '../../engine/artwork/objectMatrix';
+import { clampOffsetToBed } from '../../engine/design/bedPlacement';
 import {
   scaleObjects,
   translateObjects,
@@ -81,14 +82,13 @@ export function placeImportedObjects(
   const bounds = calculateImportBounds(scaled);
   const from = getBoundsCenter(bounds);
   const to = getBoundsCenter(area);
-  return translateObjects(scaled, {
-    x: Math.max(
-      bed.minX - bounds.minX,
-      Math.min(bed.maxX - bounds.maxX, to.x - from.x),
-    ),
-    y: Math.max(
-      bed.minY - bounds.minY,
-      Math.min(bed.maxY - bounds.maxY, to.y - from.y),
-    ),
-  });
+  const offset = clampOffsetToBed(
+    { x: to.x - from.x, y: to.y - from.y },
+    bounds,
+    {
+      bedWidthMm: bed.maxX,
+      bedHeightMm: bed.maxY,
+    },
+  );
+  return translateObjects(scaled, offset);
 }
