@@ -18,6 +18,7 @@ import {
   describeFailure,
 } from '../../src/localization/describeError';
 import { createNodeLaserTransport } from '../standIns/nodeLaserTransport';
+import { describeToolError, UsageError } from './UsageError';
 
 /** The app reconnects until the user gives up; a command has to end by itself. */
 const RECONNECT_TIMEOUT_MS = 20000;
@@ -34,9 +35,6 @@ interface Outcome {
   state: JobRecord['state'];
   errorMessage: string | null;
 }
-
-/** A refusal of the command line itself, which the app has no words for. */
-class UsageError extends Error {}
 
 function parsePort(text: string): number {
   const { data } = createRangeSchema(PORT_RANGE).safeParse(Number(text));
@@ -207,6 +205,9 @@ async function runCommand(
   return runner.runJob();
 }
 
+// npm runs a script in the package's directory, but the file is relative to the caller's.
+process.chdir(process.env.INIT_CWD ?? '.');
+
 new Command('run-job')
   .description(
     'Uploads a G-code file to a laser, runs it and follows it as the app does. Ctrl-C is Stop.',
@@ -220,8 +221,7 @@ new Command('run-job')
     const outcome = await runCommand(path, options).catch(
       (error): Outcome => ({
         state: 'error',
-        errorMessage:
-          error instanceof UsageError ? error.message : describeError(error),
+        errorMessage: describeToolError(error),
       }),
     );
     if (outcome.errorMessage) {

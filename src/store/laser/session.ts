@@ -42,7 +42,7 @@ function createLaserNetwork(
     async prepareRoute() {
       const { host, port } = getProfile();
       isDenied = false;
-      // Runs beside the attempt, to fit its deadline, and on the HTTP port, to leave the one TCP slot free.
+      // Runs beside the attempt, to fit its deadline.
       wifi.isLocalNetworkDenied({ host, port }).then(
         result => (isDenied = result),
         () => {},
