@@ -22,10 +22,10 @@ export const showBurn: Scene = async ({ openApp, capture }) => {
   await openDraftPreview(app);
   await app.tap('Send & Burn');
   await confirmBurn(app);
-  await app.waitForText(/^[3-9]\d%$/);
+  await app.waitForText(/of \d+ KB/);
   await capture('uploading');
   await waitForStatus(app, 'Burning');
-  laser.advanceMotion(650);
+  laser.advanceMotion(215);
   await app.waitForText(/^[1-9]\d%$/);
   await capture('running');
   await app.tap('Pause');
@@ -46,6 +46,7 @@ export const showBurn: Scene = async ({ openApp, capture }) => {
 
 export const showFailures: Scene = async ({ openApp, capture }) => {
   const app = await openApp({
+    simulator: { family: 'grblEsp32' },
     storedState: createDraftState(await createPatch()),
   });
   const { laser } = app.simulator;

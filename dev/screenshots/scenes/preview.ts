@@ -79,6 +79,15 @@ export const showProblems: Scene = async ({ openApp, capture }) => {
 export const showMissingMaterial: Scene = async ({ openApp, capture }) => {
   const design = { ...(await createCoaster()), materialId: 'deleted' };
   const app = await openApp({ storedState: createDraftState(design) });
-  await openDraftPreview(app);
+  await app.tap(/Continue editing/);
+  await app.tap('Close');
+  await app.tap('Preview');
   await capture('missing-material');
+};
+
+export const showEmptyDesign: Scene = async ({ openApp, capture }) => {
+  const app = await openApp();
+  await app.tap('New design');
+  await app.tap('Preview');
+  await capture('empty');
 };

@@ -8,6 +8,7 @@ import { setOriginAtHead, unlockLaser } from '../../store/laser/motionThunks';
 import { selectLaser } from '../../store/slices/laserSlice';
 import { Colors, Spacing } from '../../theme';
 import { AppText, Button } from '../ui';
+import { useArmingDelay } from './useArmingDelay';
 
 /** The bed from above, with the head on its way to the front-left corner. */
 function OriginDiagram({ height }: { height: number }) {
@@ -71,6 +72,7 @@ export function OriginStep({ task, onOriginSet }: OriginStepProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isNarrow } = useWindowLayout();
+  const isArmed = useArmingDelay();
   const isLocked = useAppSelector(state => selectLaser(state).alarm !== null);
 
   async function setOrigin() {
@@ -99,6 +101,7 @@ export function OriginStep({ task, onOriginSet }: OriginStepProps) {
       </View>
       <Button
         label={t('laser.origin.confirm')}
+        isDisabled={!isArmed}
         isLoading={task.isRunning}
         // No Retry: it could take a head that has since moved for the corner.
         onPress={() => task.runTask(setOrigin, { canRetry: false })}

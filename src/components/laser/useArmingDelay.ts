@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 const ARMING_DELAY_MS = 500;
 
 /**
- * False for a moment after mounting. A button that fires the beam stays disabled until then, since
- * it can appear under a finger that is tapping twice.
+ * False for a moment after mounting. A button whose action cannot be undone stays disabled until then,
+ * since it can appear under a finger that is tapping twice.
  */
 export function useArmingDelay(): boolean {
   const [isArmed, setIsArmed] = useState(false);

@@ -9,6 +9,7 @@ import {
 } from '../../store/laser/burnThunks';
 import { useArmingDelay } from '../laser/useArmingDelay';
 import { Button, Row } from '../ui';
+import { hasJobStarted } from './describeResult';
 
 export function UnconfirmedActions() {
   const { t } = useTranslation();
@@ -56,7 +57,7 @@ export function ResultActions({
     dispatch(dismissBurn());
   }
 
-  if (job.startedAt === undefined) {
+  if (!hasJobStarted(job)) {
     return (
       <>
         <Button

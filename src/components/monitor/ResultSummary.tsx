@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BurnJob } from '../../../schemas/burnJob';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { DarkColors, Spacing } from '../../theme';
-import { AppText } from '../ui';
+import { AppText, Mascot } from '../ui';
 import { describeResult } from './describeResult';
 
 interface ResultSummaryProps {
@@ -15,6 +15,7 @@ export function ResultSummary({ job, hasCuts }: ResultSummaryProps) {
   const { title, message } = describeResult(job, hasCuts);
   return (
     <View style={styles.summary}>
+      {job.state === 'done' && !isNarrow && <Mascot size={84} />}
       <AppText
         variant={isNarrow ? 'title' : 'display'}
         role="heading"
@@ -32,6 +33,9 @@ export function ResultSummary({ job, hasCuts }: ResultSummaryProps) {
 
 const styles = StyleSheet.create({
   summary: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: Spacing.sm,
     paddingTop: Spacing.xs,
     paddingHorizontal: Spacing.sm,

@@ -1,16 +1,20 @@
 import type { BurnJob } from '../../../schemas/burnJob';
 import { describeFailure } from '../../localization/describeError';
 import { i18n } from '../../localization/i18n';
-import { describeDuration } from '../../localization/measurements';
 
 const { t } = i18n;
+
+/** False when nothing can have been burnt, so that sending the job again is safe for the piece. */
+export function hasJobStarted({ startedAt, failure }: BurnJob): boolean {
+  return startedAt !== undefined && failure?.code !== 'jobNotStarted';
+}
 
 /** Returns the heading and the explanation of a job that has ended. */
 export function describeResult(
   job: BurnJob,
   hasCuts: boolean,
 ): { title: string; message: string } {
-  const hasStarted = job.startedAt !== undefined;
+  const hasStarted = hasJobStarted(job);
   const failureMessage = job.failure && describeFailure(job.failure);
   switch (job.state) {
     case 'done':
@@ -18,7 +22,6 @@ export function describeResult(
         title: t('burn.result.doneTitle'),
         message: t(
           hasCuts ? 'burn.result.doneCutMessage' : 'burn.result.doneMessage',
-          { duration: describeDuration(job.elapsedSeconds) },
         ),
       };
     case 'unconfirmed':

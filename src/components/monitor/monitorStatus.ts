@@ -59,6 +59,7 @@ export function selectMonitorFraction(state: RootState): number {
     case 'uploading':
       return upload ? upload.sentByteCount / upload.totalByteCount : 0;
     case 'ready':
+    case 'unconfirmed':
       return 1;
     default:
       return (job?.progress_pct ?? 0) / 100;

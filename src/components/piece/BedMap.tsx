@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { getBoundsRing } from '../../engine/geometry/bounds';
+import { toPathData } from '../../engine/geometry/pathData';
 import type { Bounds, Point } from '../../engine/geometry/types';
 import { formatNumber } from '../../localization/numbers';
 import { Colors } from '../../theme';
@@ -32,6 +34,31 @@ interface BedMapProps extends BedSize {
 export function calculateMmPerPoint(bed: BedSize, mapSize: number): number {
   return (
     Math.max(bed.bedWidthMm, bed.bedHeightMm) / (mapSize - 2 * BED_MAP_PADDING)
+  );
+}
+
+/** Dashes over a white line, so that the box shows on an item of any color. */
+function JobBox({
+  bounds,
+  mmPerPoint,
+}: {
+  bounds: Bounds;
+  mmPerPoint: number;
+}) {
+  const pathProps = {
+    d: toPathData([getBoundsRing(bounds)]),
+    fill: 'none',
+    strokeWidth: 1.3 * mmPerPoint,
+  };
+  return (
+    <>
+      <Path {...pathProps} stroke={Colors.white} />
+      <Path
+        {...pathProps}
+        stroke={Colors.primary}
+        strokeDasharray={[3 * mmPerPoint, 2 * mmPerPoint]}
+      />
+    </>
   );
 }
 
@@ -100,19 +127,7 @@ export function BedMap({
             />
           </G>
         )}
-        {jobBounds && (
-          <Rect
-            x={jobBounds.minX}
-            y={jobBounds.minY}
-            width={jobBounds.maxX - jobBounds.minX}
-            height={jobBounds.maxY - jobBounds.minY}
-            fill={Colors.primary}
-            fillOpacity={0.1}
-            stroke={Colors.primary}
-            strokeWidth={1.3 * mmPerPoint}
-            strokeDasharray={[3 * mmPerPoint, 2 * mmPerPoint]}
-          />
-        )}
+        {jobBounds && <JobBox bounds={jobBounds} mmPerPoint={mmPerPoint} />}
         {headPosition ? (
           <HeadMarker
             position={headPosition}

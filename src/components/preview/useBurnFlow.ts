@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { BurnSubject } from '../../../schemas/burnJob';
 import { hasErrorCode } from '../../errors/AppError';
 import { useAppNavigation } from '../../hooks/routes';
@@ -8,7 +9,10 @@ import { useProGate } from '../../hooks/useProGate';
 import { hasProObjects } from '../../store/account/proGate';
 import { startBurn } from '../../store/laser/burnThunks';
 import { frameDesign, prepareLaser } from '../../store/laser/motionThunks';
-import { checkSubject } from '../../store/preview/previewThunks';
+import {
+  checkSubject,
+  stopPreparation,
+} from '../../store/preview/previewThunks';
 import { selectIsBurnActive } from '../../store/slices/burnSlice';
 import { selectLaser } from '../../store/slices/laserSlice';
 import { selectFrameOptions } from '../../store/slices/previewSlice';
@@ -32,7 +36,18 @@ export function useBurnFlow() {
   const navigation = useAppNavigation();
   const { runWithPro } = useProGate();
   const task = useTask();
+  const { runTask } = task;
   const [sheet, setSheet] = useState<SheetState>({ isOpen: false });
+
+  // A frame must not go on, or begin, once its Stop button has left the screen.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        runTask(() => dispatch(stopPreparation()), { canRetry: false });
+      },
+      [dispatch, runTask],
+    ),
+  );
 
   /** The steps stay as they are, so that the sheet keeps its content while it slides away. */
   function closeSheet() {
@@ -58,7 +73,7 @@ export function useBurnFlow() {
   }
 
   function runWithOrigin(action: () => Promise<void>, repeat: () => void) {
-    task.runTask(async () => {
+    runTask(async () => {
       try {
         await action();
       } catch (error) {
@@ -132,7 +147,7 @@ export function useBurnFlow() {
       openConfirmation(sheet.selectSubject);
       return;
     }
-    task.runTask(
+    runTask(
       () => {
         const burn = dispatch(startBurn(subject));
         if (selectIsBurnActive(store.getState())) {

@@ -19,7 +19,9 @@ import {
   requireDesignMaterial,
   resolveSubjectArtwork,
 } from '../laser/burnSubject';
-import { selectMachine } from '../slices/laserSlice';
+import { stopLaser } from '../laser/burnThunks';
+import { selectIsBurnActive } from '../slices/burnSlice';
+import { selectLaser, selectMachine } from '../slices/laserSlice';
 import { openPreview, selectPreviewRequest } from '../slices/previewSlice';
 import type { AppThunk } from '../types';
 
@@ -36,6 +38,16 @@ export function checkSubject(
       machine: selectMachine(getState()),
     };
     return { request, ...checkJob(request) };
+  };
+}
+
+/** Stops a frame, or the checks and the homing that lead to one. It never touches a job. */
+export function stopPreparation(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { activity, foreignJob } = selectLaser(getState());
+    if (activity && !foreignJob && !selectIsBurnActive(getState())) {
+      await dispatch(stopLaser());
+    }
   };
 }
 
