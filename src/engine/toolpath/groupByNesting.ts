@@ -9,6 +9,8 @@ import type { Bounds, Point, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import { forEachSliced } from './forEachSliced';
 
+const MIN_ENCLOSED_AREA_MM2 = 0.01;
+
 interface NestingNode {
   polyline: Polyline;
   bounds: Bounds;
@@ -50,7 +52,10 @@ export async function groupByNesting(
   });
 
   // Sweeps from left to right, so that each centre meets only the bounds that span its X.
-  const waiting = [...nodes].sort((a, b) => b.bounds.minX - a.bounds.minX);
+  // A straight line encloses nothing.
+  const waiting = nodes
+    .filter(({ area }) => area >= MIN_ENCLOSED_AREA_MM2)
+    .sort((a, b) => b.bounds.minX - a.bounds.minX);
   let active: NestingNode[] = [];
   nodes.sort((a, b) => a.center.x - b.center.x);
   await forEachSliced(nodes, slicer, node => {

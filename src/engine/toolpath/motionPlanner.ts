@@ -2,6 +2,9 @@ import type { Machine } from './jobTypes';
 import { calculateJunctionSpeedSquared } from './machine';
 import { RAPID, UM_PER_MM, type Stroke } from './strokes';
 
+/** 80 steps per mm. GRBL plans in whole steps, which sharpens the corners between very short moves. */
+const STEP_UM = 12.5;
+
 /** Models GRBL's planner: trapezoidal speed, per-axis limits, junction deviation and look-ahead. */
 export interface MotionPlanner {
   /** Queues a move. Pass `Infinity` as the feed of a rapid. */
@@ -81,8 +84,8 @@ export function createMotionPlanner(machine: Machine): MotionPlanner {
   let currentSpeed = 0;
   let elapsedSeconds = 0;
   let last = { unitX: 0, unitY: 0, acceleration: 0, speed: 0 };
-  let headXUm = 0;
-  let headYUm = 0;
+  let headXSteps = 0;
+  let headYSteps = 0;
 
   function cacheFirstCorner(): void {
     cornerReach = corners[0]?.reach ?? Infinity;
@@ -153,14 +156,14 @@ export function createMotionPlanner(machine: Machine): MotionPlanner {
   }
 
   function moveTo(xUm: number, yUm: number, feedMmPerMin: number): void {
-    const dx = xUm - headXUm;
-    const dy = yUm - headYUm;
-    const lengthUm = Math.sqrt(dx * dx + dy * dy);
-    if (lengthUm > 0) {
-      changeCourse(dx / lengthUm, dy / lengthUm, feedMmPerMin);
-      queueBlock(lengthUm / UM_PER_MM);
-      headXUm = xUm;
-      headYUm = yUm;
+    const dx = Math.round(xUm / STEP_UM) - headXSteps;
+    const dy = Math.round(yUm / STEP_UM) - headYSteps;
+    const stepCount = Math.sqrt(dx * dx + dy * dy);
+    if (stepCount > 0) {
+      changeCourse(dx / stepCount, dy / stepCount, feedMmPerMin);
+      queueBlock((stepCount * STEP_UM) / UM_PER_MM);
+      headXSteps += dx;
+      headYSteps += dy;
     }
   }
 
@@ -186,7 +189,7 @@ export function createMotionPlanner(machine: Machine): MotionPlanner {
       }
       queueBlock(lengthsUm[index] / UM_PER_MM);
     }
-    headXUm = stroke.endXUm;
+    headXSteps = Math.round(stroke.endXUm / STEP_UM);
   }
 
   return {

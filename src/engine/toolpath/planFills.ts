@@ -20,7 +20,7 @@ import {
 } from './strokes';
 
 /** Islands are tried with gaps of these multiples of the overscan; which is best depends on the ink. */
-const ISLAND_GAP_FACTORS = [2, 4, 8];
+const ISLAND_GAP_FACTORS = [4, 8];
 
 /** At a low feed the overscan is tiny, but a reversal still takes time. */
 const MIN_ISLAND_OVERSCAN_MM = 0.5;
