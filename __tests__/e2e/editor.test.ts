@@ -216,6 +216,16 @@ describe('touch', () => {
   });
 });
 
+it('focuses the field of a new text while its panel slides in', async () => {
+  const app = await openEditor({ hasMotion: true });
+
+  await addText(app, 'Sam');
+
+  expect(
+    await app.page.getByRole('textbox', { name: 'Text' }).inputValue(),
+  ).toBe('Sam');
+});
+
 it('names a character that the font lacks', async () => {
   const app = await openEditor();
 

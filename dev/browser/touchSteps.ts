@@ -2,6 +2,8 @@ import type { Page } from 'playwright-core';
 import type { Point } from '../../src/engine/geometry/types';
 
 const STEP_COUNT = 8;
+/** A finger that lifts while moving starts a fling, and Chromium then swallows the next tap. */
+const REST_BEFORE_RELEASE_MS = 120;
 
 export function waitForFrame(page: Page): Promise<unknown> {
   return page.evaluate('new Promise(requestAnimationFrame)');
@@ -29,6 +31,7 @@ export async function dragFingers(
     });
     await waitForFrame(page);
   }
+  await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',

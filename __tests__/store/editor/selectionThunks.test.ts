@@ -98,6 +98,21 @@ it('scales the font size with the width of a text', async () => {
   );
 });
 
+it('keeps X and Y when a width is entered', () => {
+  editor.dispatch(setSelection([squares[0].id]));
+
+  editor.dispatch(
+    editSelectionFrame(frame => resizeBox(frame, 'width', 50, true)),
+  );
+
+  expect(editor.getDraft().objects[0]).toMatchObject({
+    x_mm: 10,
+    y_mm: 10,
+    w_mm: 50,
+    h_mm: 20,
+  });
+});
+
 it('brings an object forward', () => {
   editor.dispatch(moveObjectLayer(squares[0].id, 1));
 

@@ -10,10 +10,16 @@ import type { EditorSheetName } from './useEditorActions';
 
 interface EditorChipsProps {
   onOpenSheet(sheetName: EditorSheetName): void;
+  /** Leaves out the chevrons, so that the labels fit. */
+  isCompact: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function EditorChips({ onOpenSheet, style }: EditorChipsProps) {
+export function EditorChips({
+  onOpenSheet,
+  isCompact,
+  style,
+}: EditorChipsProps) {
   const { t } = useTranslation();
   const preset = useAppSelector(selectDraftMaterial);
   const item = useAppSelector(selectItem);
@@ -35,7 +41,7 @@ export function EditorChips({ onOpenSheet, style }: EditorChipsProps) {
                 shape="circle"
               />
             }
-            hasChevron
+            hasChevron={!isCompact}
             onPress={() => onOpenSheet('material')}
           />
         ) : (
@@ -51,7 +57,7 @@ export function EditorChips({ onOpenSheet, style }: EditorChipsProps) {
             itemSize && t('editor.chips.fitWithItem', { size: itemSize })
           }
           icon="scan-outline"
-          hasChevron
+          hasChevron={!isCompact}
           onPress={() => onOpenSheet('fit')}
         />
       </Row>

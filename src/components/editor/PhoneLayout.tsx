@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Colors, Radius, Shadow, Spacing } from '../../theme';
 import { EditorCanvas } from './canvas/EditorCanvas';
 import { EditorChips } from './EditorChips';
 import { DrawPanel } from './panels/DrawPanel';
+import { PanelTransition } from './panels/PanelTransition';
 import { SelectionPanel } from './panels/SelectionPanel';
 import { Toolbar } from './Toolbar';
 import type { EditorActions } from './useEditorActions';
@@ -17,7 +17,6 @@ const PANEL_HEIGHT_RATIO = 0.42;
 /** The title row and the text field with its font strip. */
 const TYPING_PANEL_HEIGHT = 182;
 const MIN_CANVAS_HEIGHT = 84;
-const PANEL_FADE = FadeIn.duration(160);
 
 export function PhoneLayout({ actions }: { actions: EditorActions }) {
   const { drawSession, hasSelection, openSheet } = actions;
@@ -32,23 +31,22 @@ export function PhoneLayout({ actions }: { actions: EditorActions }) {
   function renderPanel() {
     if (drawSession) {
       return (
-        <Animated.View key="draw" entering={PANEL_FADE} style={styles.shrink}>
+        <PanelTransition key="draw">
           <DrawPanel
             session={drawSession}
             onChange={actions.setDrawSession}
             onDone={actions.finishDrawing}
           />
-        </Animated.View>
+        </PanelTransition>
       );
     }
     return hasSelection ? (
-      <Animated.View
-        key="selection"
-        entering={PANEL_FADE}
-        style={[styles.shrink, { height: panelHeight }]}
-      >
-        <SelectionPanel width={width} onDone={actions.clearSelection} />
-      </Animated.View>
+      <PanelTransition key="selection" height={panelHeight}>
+        <SelectionPanel
+          width={width}
+          onDone={isKeyboardVisible ? Keyboard.dismiss : actions.clearSelection}
+        />
+      </PanelTransition>
     ) : (
       <View style={styles.toolbar}>
         <Toolbar isDrawing={false} onSelectTool={actions.selectTool} />
@@ -61,6 +59,7 @@ export function PhoneLayout({ actions }: { actions: EditorActions }) {
       {!(isKeyboardVisible && hasSelection) && (
         <EditorChips
           onOpenSheet={openSheet}
+          isCompact={isNarrow}
           style={[styles.chips, isNarrow && styles.narrowChips]}
         />
       )}
@@ -90,6 +89,5 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.sheet,
     ...Shadow.raised,
   },
-  shrink: { flexShrink: 1 },
   toolbar: { paddingHorizontal: Spacing.sm, paddingVertical: Spacing.md },
 });

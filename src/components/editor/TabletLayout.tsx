@@ -88,7 +88,10 @@ export function TabletLayout({ actions }: { actions: EditorActions }) {
         {!hasToolRail && <Card style={styles.toolRow}>{toolbar}</Card>}
       </View>
       <View style={[styles.column, { width: sideWidth }]}>
-        <EditorChips onOpenSheet={openSheet} />
+        <EditorChips
+          onOpenSheet={openSheet}
+          isCompact={sideWidth < MAX_SIDE_WIDTH}
+        />
         <Card style={styles.panel}>{renderPanel()}</Card>
         {height >= MIN_BED_MAP_WINDOW_HEIGHT && !isKeyboardVisible && (
           <BedMapCard />
@@ -105,6 +108,6 @@ const styles = StyleSheet.create({
   rail: { width: 76, padding: Spacing.sm },
   toolRow: { padding: Spacing.xs },
   canvas: { borderRadius: Radius.card },
-  panel: { flexShrink: 1, padding: 0 },
+  panel: { flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden' },
   idlePanel: { padding: Spacing.lg },
 });

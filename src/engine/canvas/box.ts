@@ -135,16 +135,25 @@ export function createUnitMatrix(box: Box): Matrix {
   ];
 }
 
-/** Sets one side and keeps the centre. The other side follows in proportion unless `canStretch`. */
+/**
+ * Sets one side and keeps the X and Y of the unrotated box. The other side follows in proportion
+ * unless `canStretch`.
+ */
 export function resizeBox(
   box: Box,
   side: 'width' | 'height',
   sizeMm: number,
   canStretch: boolean,
 ): Box {
-  if (canStretch) {
-    return { ...box, [side]: sizeMm };
-  }
   const scale = box[side] > 0 ? sizeMm / box[side] : 1;
-  return { ...box, width: box.width * scale, height: box.height * scale };
+  const { width, height } = canStretch
+    ? { ...box, [side]: sizeMm }
+    : { width: box.width * scale, height: box.height * scale };
+  return {
+    ...box,
+    centerX: box.centerX + (width - box.width) / 2,
+    centerY: box.centerY + (height - box.height) / 2,
+    width,
+    height,
+  };
 }

@@ -62,6 +62,12 @@ export function editText(
     if (object?.kind !== 'text') {
       return;
     }
+    const isUnchanged = Object.entries(changes).every(
+      ([key, value]) => object.payload[key as keyof TextPayload] === value,
+    );
+    if (isUnchanged) {
+      return;
+    }
     const area = selectPlacementArea(getState());
     const shouldStayInArea =
       ('text' in changes || 'fontId' in changes || 'multiline' in changes) &&

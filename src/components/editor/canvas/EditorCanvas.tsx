@@ -102,16 +102,6 @@ function MeasuredCanvas({
 
   return (
     <>
-      <GestureDetector key={drawSession ? 'draw' : 'edit'} gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('editor.canvas.label', { count: objects.length })}
-          accessibilityHint={t('editor.canvas.hint')}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      </GestureDetector>
       <BedLayer
         viewport={viewport}
         bed={bed}
@@ -150,6 +140,17 @@ function MeasuredCanvas({
         />
       )}
       {isEmpty && <CanvasEmptyState canvas={canvas} hasItem={!!item} />}
+      {/* Above the SVG views, whose own hit testing would otherwise take the touch. */}
+      <GestureDetector key={drawSession ? 'draw' : 'edit'} gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('editor.canvas.label', { count: objects.length })}
+          accessibilityHint={t('editor.canvas.hint')}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
       {controls.isAdjusted && (
         <View style={styles.resetButton}>
           <IconButton

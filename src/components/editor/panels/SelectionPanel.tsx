@@ -23,6 +23,7 @@ import { Button, IconButton, ListRow } from '../../ui';
 import { describeObjectKind } from '../objectNames';
 import { ArrangeControls } from './ArrangeControls';
 import { FrameFields } from './FrameFields';
+import { ObjectFailureNotice } from './ObjectFailureNotice';
 import { OperationControl } from './OperationControl';
 import { PANEL_PADDING, PanelHeader } from './PanelHeader';
 import { ShapeControls } from './ShapeControls';
@@ -107,6 +108,7 @@ function SelectionControls({
           style={styles.content}
         >
           <View style={styles.section} onLayout={scroll.measureMainSection}>
+            {object && <ObjectFailureNotice object={object} />}
             {object?.kind === 'text' && (
               <TextControls object={object} isCompact={isCompact} />
             )}

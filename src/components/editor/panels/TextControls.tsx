@@ -119,9 +119,7 @@ export function TextControls({ object, isCompact }: TextControlsProps) {
       <FontStrip
         text={text}
         fontId={fontId}
-        onSelect={chosenId =>
-          chosenId !== fontId && runEdit(editText(id, { fontId: chosenId }))
-        }
+        onSelect={chosenId => runEdit(editText(id, { fontId: chosenId }))}
       />
       {isCompact && (
         <Row align="flex-start" gap={6}>

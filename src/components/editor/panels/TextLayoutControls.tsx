@@ -78,9 +78,7 @@ export function TextLayoutControls({ object }: { object: TextObject }) {
             label: t(`editor.text.align.${value}`),
           }))}
           value={payload.align}
-          onChange={align =>
-            align !== payload.align && runEdit(editText(id, { align }))
-          }
+          onChange={align => runEdit(editText(id, { align }))}
         />
       )}
       <ListRow
