@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Colors, MIN_TOUCH_SIZE, Radius, Spacing } from '../../theme';
 import { AppText, Icon, Touchable, type IconName } from '../ui';
 
@@ -6,6 +6,7 @@ interface FeatureToggleProps {
   label: string;
   icon: IconName;
   isOn: boolean;
+  isBusy?: boolean;
   /** Shows that turning it on needs Pro. */
   isLocked: boolean;
   onPress(): void;
@@ -16,6 +17,7 @@ export function FeatureToggle({
   label,
   icon,
   isOn,
+  isBusy,
   isLocked,
   onPress,
 }: FeatureToggleProps) {
@@ -26,14 +28,19 @@ export function FeatureToggle({
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      aria-busy={isBusy}
       onPress={onPress}
       style={[styles.toggle, isOn && styles.activeToggle]}
     >
-      <Icon
-        name={isOn ? 'checkmark-circle' : offIcon}
-        size={18}
-        color={color}
-      />
+      {isBusy ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        <Icon
+          name={isOn ? 'checkmark-circle' : offIcon}
+          size={18}
+          color={color}
+        />
+      )}
       <AppText variant="bodyStrong" color={color} style={styles.label}>
         {label}
       </AppText>

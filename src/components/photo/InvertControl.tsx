@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ImageObject } from '../../../schemas/designObject';
-import { Colors, MIN_TOUCH_SIZE, Spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, Spacing } from '../../theme';
 import { AppText, Icon, SegmentedControl, Touchable } from '../ui';
 
 type Invert = ImageObject['invert'];
@@ -15,44 +15,51 @@ interface InvertControlProps {
   onChange(value: Invert): void;
 }
 
+/** The options open in the row itself, so that the photo stays in view. */
 export function InvertControl({
   value,
   isDarkMaterial,
   onChange,
 }: InvertControlProps) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isChoosing, setIsChoosing] = useState(false);
   const autoKey = isDarkMaterial ? 'autoOn' : 'autoOff';
   const valueText = t(`photo.invert.${value === 'auto' ? autoKey : value}`);
+  const label = (
+    <AppText style={styles.label}>{t('photo.invert.label')}</AppText>
+  );
+
+  if (isChoosing) {
+    return (
+      <View style={styles.row}>
+        {label}
+        <SegmentedControl
+          label={t('photo.invert.label')}
+          options={INVERT_VALUES.map(option => ({
+            value: option,
+            label: t(`photo.invert.options.${option}`),
+          }))}
+          value={value}
+          style={styles.options}
+          onChange={option => {
+            setIsChoosing(false);
+            onChange(option);
+          }}
+        />
+      </View>
+    );
+  }
   return (
-    <View>
-      <Touchable
-        aria-label={t('photo.invert.summary', { value: valueText })}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.row}
-      >
-        <AppText style={styles.label}>{t('photo.invert.label')}</AppText>
-        <AppText variant="bodyStrong">{valueText}</AppText>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
-      </Touchable>
-      {isExpanded && (
-        <View style={styles.options}>
-          <SegmentedControl
-            label={t('photo.invert.label')}
-            options={INVERT_VALUES.map(option => ({
-              value: option,
-              label: t(`photo.invert.options.${option}`),
-            }))}
-            value={value}
-            onChange={onChange}
-          />
-          <AppText variant="caption" color={Colors.textSecondary}>
-            {t('photo.invert.hint')}
-          </AppText>
-        </View>
-      )}
-    </View>
+    <Touchable
+      aria-label={t('photo.invert.summary', { value: valueText })}
+      accessibilityHint={t('photo.invert.hint')}
+      onPress={() => setIsChoosing(true)}
+      style={styles.row}
+    >
+      {label}
+      <AppText variant="bodyStrong">{valueText}</AppText>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
   );
 }
 
@@ -64,5 +71,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   label: { flex: 1 },
-  options: { gap: Spacing.sm, paddingBottom: Spacing.xs },
+  options: { flex: 3 },
 });

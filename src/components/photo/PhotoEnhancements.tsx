@@ -16,8 +16,17 @@ import { FeatureToggle } from './FeatureToggle';
 import { MaskSheet } from './MaskSheet';
 import { useAbortableTask } from './useAbortableTask';
 
+interface PhotoEnhancementsProps {
+  object: ImageObject;
+  /** True from turning Laser-ready on until its result is computed. */
+  isPreparing: boolean;
+}
+
 /** Laser-ready and background removal. Turning either off needs no Pro. */
-export function PhotoEnhancements({ object }: { object: ImageObject }) {
+export function PhotoEnhancements({
+  object,
+  isPreparing,
+}: PhotoEnhancementsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { hasPro, runWithPro } = useProGate();
@@ -68,6 +77,7 @@ export function PhotoEnhancements({ object }: { object: ImageObject }) {
           label={t('photo.laserReady')}
           icon="sparkles"
           isOn={payload.laserReady}
+          isBusy={isPreparing}
           isLocked={!hasPro}
           onPress={toggleLaserReady}
         />

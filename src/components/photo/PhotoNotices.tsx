@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { ImageReport } from '../../engine/image/imageReport';
 import { useAppSelector } from '../../hooks/store';
 import { selectHasPro } from '../../store/slices/accountSlice';
-import { Notice } from '../ui';
+import { Colors } from '../../theme';
+import { AppText, Notice } from '../ui';
 
 export function PhotoNotices({ report }: { report: ImageReport | null }) {
   const { t } = useTranslation();
@@ -27,7 +28,11 @@ export function PhotoNotices({ report }: { report: ImageReport | null }) {
           })}
         />
       )}
-      {!hasPro && <Notice tone="primary" message={t('photo.proNotice')} />}
+      {!hasPro && (
+        <AppText variant="caption" color={Colors.onPrimaryTint}>
+          {t('photo.proCaption')}
+        </AppText>
+      )}
     </>
   );
 }

@@ -12,7 +12,8 @@ import { selectDraft } from '../../store/slices/editorSlice';
 import { selectMaterialById } from '../../store/slices/materialsSlice';
 import type { RootState } from '../../store/types';
 import { Spacing } from '../../theme';
-import { SegmentedControl } from '../ui';
+import { Row, SegmentedControl } from '../ui';
+import { CropButton } from './CropButton';
 import { PhotoActions } from './PhotoActions';
 import { PhotoAdjustments } from './PhotoAdjustments';
 import { PhotoEnhancements } from './PhotoEnhancements';
@@ -39,24 +40,33 @@ function PhotoControls({ object }: { object: ImageObject }) {
       [object, services, isDarkMaterial],
     ),
   );
+  const sourceSize = report?.sourceSize ?? null;
   return (
     <View style={styles.panel}>
-      <PhotoEnhancements object={object} />
-      <SegmentedControl
-        label={t('photo.mode')}
-        options={PHOTO_MODES.map(value => ({
-          value,
-          label: t(`photo.modes.${value}`),
-        }))}
-        value={object.photoMode ?? 'dots'}
-        onChange={photoMode =>
-          dispatch(editImage(object.id, image => ({ ...image, photoMode })))
+      <PhotoNotices report={report} />
+      <PhotoEnhancements
+        object={object}
+        isPreparing={
+          report?.isLaserReady === false && object.payload.laserReady
         }
       />
+      <Row>
+        <SegmentedControl
+          style={styles.modes}
+          label={t('photo.mode')}
+          options={PHOTO_MODES.map(value => ({
+            value,
+            label: t(`photo.modes.${value}`),
+          }))}
+          value={object.photoMode ?? 'dots'}
+          onChange={photoMode =>
+            dispatch(editImage(object.id, image => ({ ...image, photoMode })))
+          }
+        />
+        <CropButton object={object} sourceSize={sourceSize} />
+      </Row>
       <PhotoAdjustments object={object} isDarkMaterial={isDarkMaterial} />
-      {/* Below the sliders, which a notice must not move while one is dragged. */}
-      <PhotoNotices report={report} />
-      <PhotoActions object={object} sourceSize={report?.sourceSize ?? null} />
+      <PhotoActions object={object} sourceSize={sourceSize} />
     </View>
   );
 }
@@ -66,4 +76,7 @@ export function PhotoPanel({ object }: { object: ImageObject }) {
   return <PhotoControls key={object.id} object={object} />;
 }
 
-const styles = StyleSheet.create({ panel: { gap: Spacing.sm } });
+const styles = StyleSheet.create({
+  panel: { gap: Spacing.sm },
+  modes: { flex: 1 },
+});

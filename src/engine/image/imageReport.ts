@@ -12,6 +12,7 @@ export interface ImageReport {
   sourceSize: PixelSize;
   /** The width up to which the object is sharp; null when it is sharp at its current size. */
   maxSharpWidthMm: number | null;
+  isLaserReady: boolean;
   hasVisiblePixels: boolean;
   hasMarks: boolean;
 }
@@ -50,6 +51,7 @@ export async function createImageReport(
       pixelMm > MAX_SHARP_PIXEL_MM
         ? (object.w_mm * MAX_SHARP_PIXEL_MM) / pixelMm
         : null,
+    isLaserReady: object.payload.laserReady,
     hasVisiblePixels: layer.hull.length > 0,
     hasMarks: await hasMarks(layer),
   };

@@ -23,7 +23,11 @@ export function editImage(
   return (dispatch, getState) => {
     const object = selectObjects(getState()).find(({ id }) => id === objectId);
     if (object?.kind === 'image') {
-      dispatch(updateObject(edit(object), options));
+      const edited = edit(object);
+      // Choosing the current value again must not add an undo step.
+      if (JSON.stringify(edited) !== JSON.stringify(object)) {
+        dispatch(updateObject(edited, options));
+      }
     }
   };
 }

@@ -104,8 +104,8 @@ function measureCentralColor(
   );
 }
 
-/** Returns each region's contrast with the backdrop; null unless the border has one color. */
-function measurePlainContrast(regions: Regions): Float32Array | null {
+/** Returns each region's color distance from the backdrop; null unless the border has one color. */
+function measureBackdropDistances(regions: Regions): Float32Array | null {
   const { areas, colors, borderLengths } = regions;
   const border = listRegions(regions).filter(index => borderLengths[index] > 0);
   const backdrop = [0, 1, 2].map(channel =>
@@ -114,15 +114,23 @@ function measurePlainContrast(regions: Regions): Float32Array | null {
       0.5,
     ),
   );
-  const contrasts = areas.map((_, region) => {
-    const distance = Math.hypot(
+  const distances = areas.map((_, region) =>
+    Math.hypot(
       ...backdrop.map((value, channel) => colors[3 * region + channel] - value),
-    );
-    const excess = Math.max(0, distance - PLAIN_COLOR_TOLERANCE);
-    return Math.min(1, excess / PLAIN_CONTRAST_RANGE);
-  });
-  const plainCount = border.filter(region => contrasts[region] === 0).length;
-  return plainCount > PLAIN_BORDER_FRACTION * border.length ? contrasts : null;
+    ),
+  );
+  const plainCount = border.filter(
+    region => distances[region] <= PLAIN_COLOR_TOLERANCE,
+  ).length;
+  return plainCount > PLAIN_BORDER_FRACTION * border.length ? distances : null;
+}
+
+/** The backdrop's own color is background even where it is enclosed, as inside the letter O. */
+function adjustForBackdrop(score: number, distance: number): number {
+  const contrast = (distance - PLAIN_COLOR_TOLERANCE) / PLAIN_CONTRAST_RANGE;
+  return distance < SAME_AREA_NOISE_LEVEL
+    ? 0
+    : Math.max(score, Math.min(1, contrast));
 }
 
 export function estimateSaliency(
@@ -145,12 +153,14 @@ export function estimateSaliency(
         value ** CENTRALITY_EXPONENT,
     ),
   );
-  const plainContrasts = measurePlainContrast(regions);
+  const backdropDistances = measureBackdropDistances(regions);
   return {
-    subjectScores: plainContrasts
-      ? scores.map((score, region) => Math.max(score, plainContrasts[region]))
+    subjectScores: backdropDistances
+      ? scores.map((score, region) =>
+          adjustForBackdrop(score, backdropDistances[region]),
+        )
       : scores,
     borderWeights,
-    isBackgroundPlain: plainContrasts !== null,
+    isBackgroundPlain: backdropDistances !== null,
   };
 }
