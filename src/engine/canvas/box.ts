@@ -146,7 +146,7 @@ export function resizeBox(
   canStretch: boolean,
 ): Box {
   const scale = box[side] > 0 ? sizeMm / box[side] : 1;
-  const { width, height } = canStretch
+  const { width, height }: Pick<Box, 'width' | 'height'> = canStretch
     ? { ...box, [side]: sizeMm }
     : { width: box.width * scale, height: box.height * scale };
   return {

@@ -47,7 +47,7 @@ interface BedLayerProps {
   look: MaterialLook;
 }
 
-export const BedLayer = memo(function BedLayer({
+export const BedLayer = memo(function BedLayerView({
   viewport,
   bed,
   grid,

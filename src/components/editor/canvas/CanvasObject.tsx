@@ -61,7 +61,7 @@ interface CanvasObjectProps {
   dragResult: SharedValue<DragResult | null>;
 }
 
-export const CanvasObject = memo(function CanvasObject({
+export const CanvasObject = memo(function CanvasObjectView({
   object,
   preset,
   lineWidthMm,

@@ -46,7 +46,7 @@ interface RulerLabelProps {
   valueMm: number;
 }
 
-const RulerLabel = memo(function RulerLabel({
+const RulerLabel = memo(function RulerLabelView({
   viewport,
   axis,
   valueMm,
@@ -82,7 +82,7 @@ interface RulersProps {
   grid: Grid;
 }
 
-export const Rulers = memo(function Rulers({
+export const Rulers = memo(function RulersView({
   viewport,
   canvas,
   bed,

@@ -29,7 +29,7 @@ const SAMPLE_SIZE = 21;
 const MAX_SAMPLE_LENGTH = 4;
 
 /** Drawn from the outlines that are burnt. A font that lacks the sample's characters shows the default sample, dimmed. */
-const FontSample = memo(function FontSample({
+const FontSample = memo(function FontSampleView({
   fontId,
   sample,
 }: {
