@@ -8,8 +8,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StorageFailureDialog } from '../components/app/StorageFailureDialog';
 import type { RootStackParamList } from '../hooks/routes';
 import { useAppStore } from '../hooks/store';
+import { useDesignSync } from '../hooks/useDesignSync';
 import { useAccountRedirect } from '../hooks/useAccountRedirect';
 import { AboutScreen } from '../screens/AboutScreen';
+import { AiArtScreen } from '../screens/AiArtScreen';
+import { SavedDesignsScreen } from '../screens/SavedDesignsScreen';
 import { AccountScreen } from '../screens/AccountScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -51,6 +54,7 @@ export function RootNavigator() {
   const store = useAppStore();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useAccountRedirect(navigationRef);
+  useDesignSync();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -76,6 +80,8 @@ export function RootNavigator() {
           <Stack.Screen name="LaserSetup" component={LaserSetupScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="BurnMonitor" component={BurnMonitorScreen} />
+          <Stack.Screen name="SavedDesigns" component={SavedDesignsScreen} />
+          <Stack.Screen name="AiArt" component={AiArtScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen
             name="SignIn"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LASER_MODEL_SPECS } from '../catalog/laserModels';
+import { SavedDesignsSection } from '../components/designs/SavedDesignsSection';
 import { HeroBanner } from '../components/home/HeroBanner';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { SettingTile } from '../components/home/SettingTile';
@@ -67,6 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('MaterialTest')}
         />
       </Card>
+      <SavedDesignsSection />
       <MaterialSheet
         isOpen={isMaterialSheetOpen}
         selectedId={material?.id ?? null}

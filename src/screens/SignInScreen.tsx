@@ -9,15 +9,21 @@ import { selectIsSignedIn, selectUser } from '../store/slices/accountSlice';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const isFocused = useIsFocused();
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const expiredUser = useAppSelector(selectUser);
+  const user = useAppSelector(selectUser);
+  const [expiredUser] = useState(user);
   const [email, setEmail] = useState(expiredUser?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   useEffect(() => {
     if (isSignedIn && isFocused) {
-      navigation.goBack();
+      // The screens below can show the previous user's work.
+      if (expiredUser && expiredUser.id !== user?.id) {
+        navigation.popToTop();
+      } else {
+        navigation.goBack();
+      }
     }
-  }, [isSignedIn, isFocused, navigation]);
+  }, [isSignedIn, isFocused, navigation, expiredUser, user]);
 
   return isCodeSent ? (
     <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />

@@ -1,6 +1,9 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import { accountReducer, accountStoredSchema } from './slices/accountSlice';
+import { aiReducer, aiStoredSchema } from './slices/aiSlice';
+import { designsReducer, designsStoredSchema } from './slices/designsSlice';
+import { syncReducer } from './slices/syncSlice';
 import { editorReducer, editorStoredSchema } from './slices/editorSlice';
 import {
   materialsReducer,
@@ -19,6 +22,9 @@ import { settingsReducer, settingsStoredSchema } from './slices/settingsSlice';
 
 export const reducers = {
   account: accountReducer,
+  ai: aiReducer,
+  designs: designsReducer,
+  sync: syncReducer,
   editor: editorReducer,
   materials: materialsReducer,
   preview: previewReducer,
@@ -35,6 +41,8 @@ export type RootState = StateFromReducersMapObject<typeof reducers>;
 /** The persisted slices. A schema's keys are the keys that are stored. */
 export const storedSchemas: Partial<Record<keyof RootState, z.ZodObject>> = {
   account: accountStoredSchema,
+  ai: aiStoredSchema,
+  designs: designsStoredSchema,
   editor: editorStoredSchema,
   materials: materialsStoredSchema,
   preview: previewStoredSchema,

@@ -1,5 +1,6 @@
 import { clearStaleSecrets } from './account/clearStaleSecrets';
 import { startAccountUpdates } from './account/entitlementThunks';
+import { removeUnusedMedia } from './designs/removeUnusedMedia';
 import { startLaser } from './laser/startLaser';
 import type { AppThunk } from './types';
 
@@ -8,6 +9,7 @@ export function startApp(): AppThunk {
   return dispatch => {
     dispatch(clearStaleSecrets());
     dispatch(startAccountUpdates());
+    dispatch(removeUnusedMedia());
     dispatch(startLaser());
   };
 }

@@ -5,7 +5,7 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../../schemas/api/auth';
 import { hasErrorCode } from '../../errors/AppError';
 import { useAppDispatch } from '../../hooks/store';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import {
   sendSignInCode,
   signInWithCode,
@@ -29,8 +29,8 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isShort = useIsShortWindow();
-  const verifyTask = useLaserTask();
-  const resendTask = useLaserTask();
+  const verifyTask = useTask();
+  const resendTask = useTask();
   const { secondsLeft, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);

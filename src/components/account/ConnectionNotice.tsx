@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { OFFLINE_CACHE_DAY_COUNT } from '../../../schemas/entitlement';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { leaveLaserWifi } from '../../store/laser/connectionThunks';
 import { selectProAccess } from '../../store/slices/accountSlice';
@@ -9,11 +9,19 @@ import { selectIsOnLaserWifi } from '../../store/slices/laserSlice';
 import { Notice } from '../ui';
 import type { BackendStatus } from './useBackendStatus';
 
+interface ConnectionNoticeProps {
+  status: BackendStatus;
+  offlineTitle?: string;
+}
+
 /** Says that the internet is needed, and offers to leave the laser's Wi-Fi when that is the cause. */
-export function ConnectionNotice({ status }: { status: BackendStatus }) {
+export function ConnectionNotice({
+  status,
+  offlineTitle,
+}: ConnectionNoticeProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { failure, isRunning, runTask } = useLaserTask();
+  const { failure, isRunning, runTask } = useTask();
   const isUnverified = useAppSelector(selectProAccess) === 'unverified';
   // A request over the laser's Wi-Fi can take its whole timeout to fail, so this does not wait for it.
   const isBlockedByLaser =
@@ -22,9 +30,9 @@ export function ConnectionNotice({ status }: { status: BackendStatus }) {
     return null;
   }
 
-  const title = t(
-    isUnverified ? 'errors.proUnverified' : 'account.connection.offlineTitle',
-  );
+  const title = isUnverified
+    ? t('errors.proUnverified')
+    : offlineTitle ?? t('account.connection.offlineTitle');
   const notice = {
     tone: 'warning',
     icon: 'cloud-offline-outline',

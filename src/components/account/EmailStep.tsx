@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { emailSchema } from '../../../schemas/api/auth';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../hooks/useServices';
 import {
   sendSignInCode,
@@ -35,8 +35,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const isShort = useIsShortWindow();
   const backendStatus = useBackendStatus();
   const isExpired = useAppSelector(state => state.account.isSessionExpired);
-  const emailTask = useLaserTask();
-  const passkeyTask = useLaserTask();
+  const emailTask = useTask();
+  const passkeyTask = useTask();
   const [text, setText] = useState(initialEmail);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const email = emailSchema.safeParse(text).data;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAppDispatch } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { addPasskey, fetchAccount } from '../../store/account/sessionThunks';
 import { Colors } from '../../theme';
 import { ListRow } from '../ui';
@@ -12,7 +12,7 @@ import { ErrorNotice } from './ErrorNotice';
 export function PasskeyRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { failure, isRunning, runTask } = useLaserTask();
+  const { failure, isRunning, runTask } = useTask();
   const [storedCount, setStoredCount] = useState(0);
   const [addedCount, setAddedCount] = useState(0);
   const count = storedCount + addedCount;

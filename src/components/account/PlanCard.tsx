@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { TRIAL_DAY_COUNT } from '../../../schemas/entitlement';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppSelector } from '../../hooks/store';
+import { formatLongDate } from '../../localization/dates';
 import {
   selectEntitlement,
   selectProAccess,
   selectTrialDaysLeft,
 } from '../../store/slices/accountSlice';
 import { Badge, Button, Card, ListRow, ProgressBar } from '../ui';
-
-function formatDay(timestamp: string): string {
-  return new Date(timestamp).toLocaleDateString('en-GB', { dateStyle: 'long' });
-}
 
 /** Free, trial or Pro, with the next step. */
 export function PlanCard() {
@@ -20,7 +17,8 @@ export function PlanCard() {
   const access = useAppSelector(selectProAccess);
   const entitlement = useAppSelector(selectEntitlement);
   const daysLeft = useAppSelector(selectTrialDaysLeft);
-  const date = entitlement?.trialEndsAt && formatDay(entitlement.trialEndsAt);
+  const date =
+    entitlement?.trialEndsAt && formatLongDate(entitlement.trialEndsAt);
 
   const renderPaywallButton = (label: string) => (
     <Button

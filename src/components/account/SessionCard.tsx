@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/store';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { deleteAccount, signOut } from '../../store/account/sessionThunks';
 import { Card, Dialog, ListRow, Notice } from '../ui';
 import { ErrorNotice } from './ErrorNotice';
@@ -15,7 +15,7 @@ interface SessionCardProps {
 export function SessionCard({ email, onAccountDeleted }: SessionCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { failure, isRunning, runTask, clearFailure } = useLaserTask();
+  const { failure, isRunning, runTask, clearFailure } = useTask();
   const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
   // The dialog is a native modal, which would cover the Sign-in screen that a 401 opens.
   const openDialog = failure?.code === 'signInRequired' ? null : dialog;

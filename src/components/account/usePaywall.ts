@@ -9,7 +9,7 @@ import {
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
-import { useLaserTask } from '../../hooks/useLaserTask';
+import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../hooks/useServices';
 import { updateAccount } from '../../store/account/entitlementThunks';
 import {
@@ -48,7 +48,7 @@ export function usePaywall() {
   const hasPro = useAppSelector(selectHasPro);
   const ownsPro = useAppSelector(selectEntitlement)?.status === 'pro';
   const backendStatus = useBackendStatus();
-  const { failure, isRunning, runTask } = useLaserTask();
+  const { failure, isRunning, runTask } = useTask();
 
   const [hadProAtOpen] = useState(hasPro);
   const [lastAction, setLastAction] = useState<PaywallAction | null>(null);

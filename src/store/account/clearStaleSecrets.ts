@@ -6,7 +6,7 @@ import type { AppThunk } from '../types';
 export function clearStaleSecrets(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { keychain }) => {
     if (!selectUser(getState()) && !selectLaserProfile(getState())) {
-      // A secret that stays is never read, because its key names a user or a profile.
+      // A failure must not stop the app from starting.
       await keychain.removeAllSecrets().catch(() => {});
     }
   };

@@ -3,13 +3,9 @@ import type {
   SessionResponse,
 } from '../../../schemas/api/auth';
 import { getSessionTokenKey } from '../../services/api/sessionTokens';
+import { closeOwnedDraft, removeUserDesigns } from '../designs/ownerChange';
 import { flushState } from '../flushState';
-import {
-  endSession,
-  forgetAccount,
-  selectUser,
-  startSession,
-} from '../slices/accountSlice';
+import { endSession, selectUser, startSession } from '../slices/accountSlice';
 import type { AppThunk } from '../types';
 import { getAccountApi, getAuthApi, requireUserId } from './backendAccess';
 import { updateAccountInBackground } from './entitlementThunks';
@@ -84,6 +80,7 @@ export function signOut(): AppThunk<Promise<void>> {
     if (!user) {
       return;
     }
+    await dispatch(closeOwnedDraft(user.id));
     const tokenKey = getSessionTokenKey(user.id);
     const token = await keychain.getSecret(tokenKey);
     await keychain.removeSecret(tokenKey);
@@ -104,8 +101,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     const userId = dispatch(requireUserId());
     await dispatch(getAccountApi()).deleteAccount();
     dispatch(endSession());
-    dispatch(forgetAccount(userId));
-    await dispatch(flushState());
+    await dispatch(removeUserDesigns(userId));
     await keychain.removeSecret(getSessionTokenKey(userId));
   };
 }
