@@ -1,5 +1,6 @@
 import { readNumberField } from '../../dev/browser/editorSteps';
 import {
+  changeLaserModel,
   confirmBurn,
   confirmOrigin,
   getButton,
@@ -135,6 +136,17 @@ describe('Send & Burn', () => {
     await app.waitForText('Design exceeds laser bed');
     expect(await getButton(app, 'Send & Burn').isEnabled()).toBe(false);
     await app.tap('Move it onto the bed');
+
+    await waitUntil(() => getButton(app, 'Send & Burn').isEnabled());
+  });
+
+  it('is blocked until a material is chosen for another laser', async () => {
+    const app = await openPreviewOf(createTag());
+
+    await changeLaserModel(app, 'T1-12W');
+    expect(await getButton(app, 'Send & Burn').isEnabled()).toBe(false);
+    await app.tap('Choose a material');
+    await app.tap('Cork', 'radio');
 
     await waitUntil(() => getButton(app, 'Send & Burn').isEnabled());
   });

@@ -21,6 +21,17 @@ export async function joinLaser(app: AppSession): Promise<void> {
   await app.tap('Done');
 }
 
+/** From any screen with the connection chip, and back to it. */
+export async function changeLaserModel(
+  app: AppSession,
+  modelName: string,
+): Promise<void> {
+  await openLaserSetup(app);
+  await app.tap('Change laser model');
+  await app.tap(modelName, 'radio');
+  await app.tap('Back');
+}
+
 /** From Home. */
 export async function openDraftPreview(app: AppSession): Promise<void> {
   await app.tap(/Continue editing/);

@@ -1,4 +1,5 @@
 import {
+  changeLaserModel,
   confirmOrigin,
   openDraftPreview,
   reachConfirmation,
@@ -77,11 +78,11 @@ export const showProblems: Scene = async ({ openApp, capture }) => {
 };
 
 export const showMissingMaterial: Scene = async ({ openApp, capture }) => {
-  const design = { ...(await createCoaster()), materialId: 'deleted' };
-  const app = await openApp({ storedState: createDraftState(design) });
-  await app.tap(/Continue editing/);
-  await app.tap('Close');
-  await app.tap('Preview');
+  const app = await openApp({
+    storedState: createDraftState(await createCoaster()),
+  });
+  await openDraftPreview(app);
+  await changeLaserModel(app, 'T1-12W');
   await capture('missing-material');
 };
 

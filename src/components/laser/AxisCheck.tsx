@@ -95,7 +95,7 @@ export function AxisCheck({ profile, onClose }: AxisCheckProps) {
         <Notice message={t('laser.axes.clearEdges')} />
       )}
       <ActivityBar task={task} />
-      <TaskFailureNotice task={task} onNavigate={onClose} isInSetup />
+      <TaskFailureNotice task={task} onNavigate={onClose} isLinkScreen />
       {expectedDirection ? (
         <>
           <AppText variant="heading">{t('laser.axes.question')}</AppText>

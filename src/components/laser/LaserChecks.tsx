@@ -32,14 +32,16 @@ export function LaserChecks({ onChange, runTask }: LaserChecksProps) {
 
   return (
     <>
-      {alarm && <FailureNotice failure={alarm} runTask={runTask} isInSetup />}
+      {alarm && (
+        <FailureNotice failure={alarm} runTask={runTask} isLinkScreen />
+      )}
       {(laserModeStatus === 'laserModeOff' ||
         laserModeStatus === 'laserModeReadOnly') && (
         <FailureNotice
           failure={{ code: laserModeStatus, details: {} }}
           tone="warning"
           runTask={runTask}
-          isInSetup
+          isLinkScreen
         />
       )}
       {laserModeStatus === 'laserModeUnknown' && (

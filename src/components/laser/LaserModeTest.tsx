@@ -131,7 +131,7 @@ export function LaserModeTest({ onClose }: { onClose(): void }) {
           failure={task.failure}
           runTask={task.runTask}
           onNavigate={onClose}
-          isInSetup
+          isLinkScreen
         />
       )}
     </>

@@ -58,7 +58,7 @@ export function LaserSettings({ profile }: { profile: LaserProfile }) {
         <FailureNotice
           failure={task.failure}
           runTask={task.runTask}
-          isInSetup
+          isLinkScreen
         />
       )}
       {isConnected ? (

@@ -23,8 +23,8 @@ export interface FailureActionOptions {
   onNavigate?: () => void;
   /** Offered next to Home, since homing itself can be what fails. */
   onSetOriginByHand?: () => void;
-  /** Laser setup has its own Join button and laser mode test. */
-  isInSetup?: boolean;
+  /** Set where the screen manages the link itself: it omits Join and the ways to Laser setup. */
+  isLinkScreen?: boolean;
 }
 
 /** Returns the next steps for a failure of the link or the laser. None of them fires the beam. */
@@ -35,7 +35,7 @@ export function useFailureActions(
     onRetry,
     onNavigate,
     onSetOriginByHand,
-    isInSetup,
+    isLinkScreen,
   }: FailureActionOptions,
 ): ButtonProps[] {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ export function useFailureActions(
     },
   });
   const retry = onRetry ? [{ label: t('common.retry'), onPress: onRetry }] : [];
-  const openSetup = isInSetup
+  const openSetup = isLinkScreen
     ? []
     : [createRouteAction(t('laser.actions.openSetup'), 'LaserSetup')];
   const openAppSettings = createTaskAction(t('common.openSettings'), () =>
@@ -78,7 +78,7 @@ export function useFailureActions(
 
   switch (failure.code) {
     case 'laserNotFound':
-      return isInSetup
+      return isLinkScreen
         ? retry
         : [
             createTaskAction(t('laser.actions.join'), () =>
@@ -102,7 +102,7 @@ export function useFailureActions(
         ),
       ];
     case 'laserModeUnknown':
-      return isInSetup
+      return isLinkScreen
         ? []
         : [createRouteAction(t('laser.actions.testLaserMode'), 'LaserSetup')];
     case 'laserBusy':

@@ -62,6 +62,6 @@ export function OperationFields({
 }
 
 const styles = StyleSheet.create({
-  shortField: { minWidth: 62 },
-  longField: { flex: 1.6, minWidth: 112 },
+  shortField: { minWidth: 60 },
+  longField: { flex: 1.6, minWidth: 122 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import type { BurnJob } from '../../../schemas/burnJob';
 import type { Artwork } from '../../engine/artwork/types';
+import { layOutPiece, type PieceLayout } from '../../engine/design/pieceLayout';
 import {
   getBoundsCenter,
   getBoundsHeight,
@@ -18,7 +19,6 @@ import { selectLaser } from '../../store/slices/laserSlice';
 import { BedSvg } from '../piece/BedSvg';
 import { HeadMarker } from '../piece/HeadMarker';
 import { MaterialSurface } from '../piece/MaterialSurface';
-import { layOutPiece, type PieceLayout } from '../piece/pieceLayout';
 import { PieceLayers } from '../piece/PieceView';
 import { listMarkedRings } from './markedArea';
 

@@ -3,10 +3,11 @@ import { useTask } from '../../hooks/useTask';
 import type { ForeignJob } from '../../laser/laserState';
 import { DarkColors } from '../../theme';
 import { Icon } from '../ui';
-import { JobControls, LinkLostNotice, StayReminder } from './JobControls';
+import { JobControls } from './JobControls';
 import { MonitorFrame } from './MonitorFrame';
 import type { MonitorStatus } from './monitorStatus';
 import { ProgressReadout } from './ProgressReadout';
+import { WatchedProgress } from './WatchedProgress';
 
 interface ForeignJobMonitorProps {
   job: ForeignJob;
@@ -17,7 +18,6 @@ interface ForeignJobMonitorProps {
 export function ForeignJobMonitor({ job, status }: ForeignJobMonitorProps) {
   const { t } = useTranslation();
   const task = useTask();
-  const isLinkLost = status === 'linkLost';
   return (
     <MonitorFrame
       title={job.fileName ?? t('burn.monitor.foreignTitle')}
@@ -25,16 +25,13 @@ export function ForeignJobMonitor({ job, status }: ForeignJobMonitorProps) {
       picture={<Icon name="flame" size={96} color={DarkColors.progress} />}
       footer={<JobControls status={status} task={task} />}
     >
-      {isLinkLost ? (
-        <LinkLostNotice />
-      ) : (
+      <WatchedProgress status={status}>
         <ProgressReadout
           label={t('burn.monitor.progress')}
           percent={job.progress_pct}
           caption={t('burn.monitor.foreignMessage')}
         />
-      )}
-      {!isLinkLost && <StayReminder />}
+      </WatchedProgress>
     </MonitorFrame>
   );
 }

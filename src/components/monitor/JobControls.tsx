@@ -12,39 +12,11 @@ import {
   stopLaser,
 } from '../../store/laser/burnThunks';
 import { joinLaserWifi } from '../../store/laser/connectionThunks';
-import { DarkColors, Radius, Spacing } from '../../theme';
+import { Spacing } from '../../theme';
 import { FailureNotice } from '../laser/FailureNotice';
 import { useArmingDelay } from '../laser/useArmingDelay';
-import { AppText, Button, Dialog, Icon, Notice, Row } from '../ui';
+import { Button, Dialog, Notice, Row } from '../ui';
 import type { MonitorStatus } from './monitorStatus';
-
-export function StayReminder() {
-  const { t } = useTranslation();
-  return (
-    <Row gap={Spacing.md} style={styles.reminder}>
-      <Icon name="eye-outline" color={DarkColors.reminder} />
-      <AppText
-        variant="bodyStrong"
-        color={DarkColors.reminder}
-        style={styles.fill}
-      >
-        {t('burn.monitor.reminder')}
-      </AppText>
-    </Row>
-  );
-}
-
-export function LinkLostNotice() {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      tone="darkDanger"
-      icon="power"
-      title={t('burn.monitor.linkLostTitle')}
-      message={t('burn.monitor.linkLostMessage')}
-    />
-  );
-}
 
 function LinkLostControls() {
   const { t } = useTranslation();
@@ -58,7 +30,7 @@ function LinkLostControls() {
           failure={task.failure}
           tone="darkDanger"
           runTask={task.runTask}
-          isInSetup
+          isLinkScreen
         />
       )}
       <Button
@@ -140,7 +112,8 @@ export function JobControls({ status, task }: JobControlsProps) {
   if (status === 'linkLost') {
     return <LinkLostControls />;
   }
-  if (isJobPreparing(status)) {
+  const isDisabled = status === 'reconnecting';
+  if (!isDisabled && isJobPreparing(status)) {
     return <CancelButton onPress={stopJob} />;
   }
   return (
@@ -156,6 +129,7 @@ export function JobControls({ status, task }: JobControlsProps) {
             variant="light"
             icon="pause"
             label={t('burn.monitor.pause')}
+            isDisabled={isDisabled}
             onPress={() => runTask(() => dispatch(pauseBurn()))}
             style={styles.mainControl}
           />
@@ -164,6 +138,7 @@ export function JobControls({ status, task }: JobControlsProps) {
           variant="danger"
           icon="stop"
           label={t('laser.actions.stop')}
+          isDisabled={isDisabled}
           onPress={stopJob}
           style={styles.stopControl}
         />
@@ -173,13 +148,6 @@ export function JobControls({ status, task }: JobControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  reminder: {
-    paddingVertical: Spacing.md,
-    paddingHorizontal: Spacing.lg,
-    borderRadius: Radius.field,
-    backgroundColor: DarkColors.reminderTint,
-  },
-  fill: { flex: 1 },
   mainControl: { flexGrow: 3, minWidth: 150, minHeight: 62 },
   stopControl: { flexGrow: 1, minHeight: 62 },
 });

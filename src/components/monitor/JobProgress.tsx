@@ -7,6 +7,9 @@ import { selectMustKeepAppOpen } from '../../store/slices/laserSlice';
 import { selectMonitorFraction } from './monitorStatus';
 import { ProgressReadout } from './ProgressReadout';
 
+/** A small job uploads too fast for its 100% to be seen, so the caption repeats it for a while. */
+const UPLOAD_CAPTION_SECONDS = 30;
+
 /** The figures of the phase that `job` is in: building, uploading or burning. */
 export function JobProgress({ job }: { job: BurnJob }) {
   const { t } = useTranslation();
@@ -44,7 +47,9 @@ export function JobProgress({ job }: { job: BurnJob }) {
     );
   }
 
-  const runningCaption = mustKeepAppOpen ? 'keepAppOpen' : 'running';
+  const isJustStarted = job.elapsedSeconds < UPLOAD_CAPTION_SECONDS;
+  const usualCaption = isJustStarted ? 'started' : 'running';
+  const runningCaption = mustKeepAppOpen ? 'keepAppOpen' : usualCaption;
   return (
     <ProgressReadout
       label={t('burn.monitor.progress')}

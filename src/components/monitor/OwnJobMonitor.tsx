@@ -1,6 +1,7 @@
 import {
   isJobActive,
   isJobOnLaser,
+  isJobPreparing,
   type BurnJob,
 } from '../../../schemas/burnJob';
 import { canCut } from '../../engine/material/materialSettings';
@@ -8,16 +9,17 @@ import { useArtwork } from '../../hooks/useArtwork';
 import { useTask } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { BurnFlowSheet } from '../preview/BurnFlowSheet';
-import { listOperations } from '../preview/listOperations';
+import { listOperations } from '../../engine/artwork/listOperations';
 import { useBurnFlow, type BurnFlow } from '../preview/useBurnFlow';
 import { Notice } from '../ui';
 import { BurningPiece } from './BurningPiece';
-import { JobControls, LinkLostNotice, StayReminder } from './JobControls';
+import { JobControls } from './JobControls';
 import { JobProgress } from './JobProgress';
 import { MonitorFrame } from './MonitorFrame';
 import type { MonitorStatus } from './monitorStatus';
 import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
+import { WatchedProgress } from './WatchedProgress';
 
 interface OwnJobMonitorProps {
   job: BurnJob;
@@ -50,7 +52,6 @@ function JobFooter({ job, status, hasCuts, flow }: JobFooterProps) {
 export function OwnJobMonitor({ job, status }: OwnJobMonitorProps) {
   const piece = useArtwork(job.subject.design);
   const flow = useBurnFlow();
-  const isActive = isJobActive(job.state);
   const hasCuts = listOperations(piece.artwork?.layers ?? [], {
     canCut: piece.preset !== null && canCut(piece.preset),
   }).includes('cut');
@@ -70,10 +71,13 @@ export function OwnJobMonitor({ job, status }: OwnJobMonitorProps) {
         />
       }
     >
-      {status === 'linkLost' && <LinkLostNotice />}
-      {isActive && status !== 'linkLost' && <JobProgress job={job} />}
-      {isJobOnLaser(job.state) && status !== 'linkLost' && <StayReminder />}
-      {!isActive && <ResultSummary job={job} hasCuts={hasCuts} />}
+      {isJobPreparing(job.state) && <JobProgress job={job} />}
+      {isJobOnLaser(job.state) && (
+        <WatchedProgress status={status}>
+          <JobProgress job={job} />
+        </WatchedProgress>
+      )}
+      {!isJobActive(job.state) && <ResultSummary job={job} hasCuts={hasCuts} />}
       <BurnFlowSheet flow={flow} />
     </MonitorFrame>
   );

@@ -35,6 +35,8 @@ interface ResultActionsProps {
   job: BurnJob;
   hasCuts: boolean;
   isBusy: boolean;
+  /** Hides the repeats, which a locked laser would refuse. */
+  isLocked: boolean;
   /** Leads to the confirmation. */
   onBurn(subject: BurnSubject): void;
 }
@@ -43,6 +45,7 @@ export function ResultActions({
   job,
   hasCuts,
   isBusy,
+  isLocked,
   onBurn,
 }: ResultActionsProps) {
   const { t } = useTranslation();
@@ -82,31 +85,33 @@ export function ResultActions({
     (subject.source === 'grid' || subject.source === 'batch');
   return (
     <>
-      <Row align="stretch">
-        <Button
-          variant="dark"
-          size="small"
-          icon="refresh"
-          label={t('burn.result.burnAgain')}
-          isDisabled={isDisabled}
-          onPress={() => onBurn({ ...subject, isCutsOnly: false })}
-          style={styles.fill}
-        />
-        {hasCuts && (
+      {!isLocked && (
+        <Row align="stretch">
           <Button
             variant="dark"
             size="small"
-            icon="cut-outline"
-            label={t('burn.result.cutAgain')}
+            icon="refresh"
+            label={t('burn.result.burnAgain')}
             isDisabled={isDisabled}
-            onPress={() => onBurn({ ...subject, isCutsOnly: true })}
+            onPress={() => onBurn({ ...subject, isCutsOnly: false })}
             style={styles.fill}
           />
-        )}
-      </Row>
+          {hasCuts && (
+            <Button
+              variant="dark"
+              size="small"
+              icon="cut-outline"
+              label={t('burn.result.cutAgain')}
+              isDisabled={isDisabled}
+              onPress={() => onBurn({ ...subject, isCutsOnly: true })}
+              style={styles.fill}
+            />
+          )}
+        </Row>
+      )}
       <Button
-        variant={hasFollowUp ? 'dark' : 'light'}
-        size={hasFollowUp ? 'small' : 'large'}
+        variant={hasFollowUp || isLocked ? 'dark' : 'light'}
+        size={hasFollowUp || isLocked ? 'small' : 'large'}
         label={t('common.done')}
         isDisabled={isDisabled}
         onPress={() => closeResult(() => navigation.popTo('Home'))}

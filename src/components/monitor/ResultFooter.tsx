@@ -38,11 +38,12 @@ export function ResultFooter({ job, hasCuts, flow }: ResultFooterProps) {
         />
       )}
       {!sheet.isOpen && <BurnFlowStatus flow={flow} isDark />}
-      <BurnFollowUp job={job} onBurn={requestBurn} />
+      {!alarm && <BurnFollowUp job={job} onBurn={requestBurn} />}
       <ResultActions
         job={job}
         hasCuts={hasCuts}
         isBusy={task.isRunning}
+        isLocked={alarm !== null}
         onBurn={requestBurn}
       />
     </>

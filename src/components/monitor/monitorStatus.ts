@@ -9,7 +9,7 @@ import { selectLaser } from '../../store/slices/laserSlice';
 import type { RootState } from '../../store/types';
 import type { Tone } from '../ui';
 
-export type MonitorStatus = JobState | 'linkLost';
+export type MonitorStatus = JobState | 'reconnecting' | 'linkLost';
 
 export const STATUS_TONES: Record<MonitorStatus, Tone> = {
   building: 'darkProgress',
@@ -17,6 +17,7 @@ export const STATUS_TONES: Record<MonitorStatus, Tone> = {
   ready: 'darkProgress',
   running: 'darkProgress',
   paused: 'darkReminder',
+  reconnecting: 'darkReminder',
   linkLost: 'darkDanger',
   done: 'darkSuccess',
   stopped: 'darkReminder',
@@ -24,7 +25,13 @@ export const STATUS_TONES: Record<MonitorStatus, Tone> = {
   unconfirmed: 'darkReminder',
 };
 
-/** The app's own job while it is active; otherwise any other motion hides the last result. */
+export function isUnreachable(
+  status: MonitorStatus,
+): status is 'reconnecting' | 'linkLost' {
+  return status === 'reconnecting' || status === 'linkLost';
+}
+
+/** A job that the app did not start takes the place of the last result, but never of an active job. */
 export function selectShownForeignJob(state: RootState) {
   return selectIsBurnActive(state) ? null : selectLaser(state).foreignJob;
 }
@@ -41,8 +48,14 @@ export function selectMonitorStatus(state: RootState): MonitorStatus | null {
   if (!jobState) {
     return null;
   }
-  const isConnected = selectLaser(state).connection === 'connected';
-  return isJobOnLaser(jobState) && !isConnected ? 'linkLost' : jobState;
+  const { connection, connectionFailure, isJoining } = selectLaser(state);
+  if (!isJobOnLaser(jobState) || connection === 'connected') {
+    return jobState;
+  }
+  // Every return from the background reconnects, which is no fault until an attempt fails.
+  const isFirstAttempt =
+    connection !== 'disconnected' && !connectionFailure && !isJoining;
+  return isFirstAttempt ? 'reconnecting' : 'linkLost';
 }
 
 /** The progress of the current phase, from 0 to 1. */

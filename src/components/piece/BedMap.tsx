@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import type { ItemShape } from '../../engine/design/pieceLayout';
 import { getBoundsRing } from '../../engine/geometry/bounds';
 import { toPathData } from '../../engine/geometry/pathData';
 import type { Bounds, Point } from '../../engine/geometry/types';
@@ -9,7 +10,7 @@ import { Colors } from '../../theme';
 import type { MaterialLook } from '../../theme/materialLooks';
 import { BedSvg } from './BedSvg';
 import { HeadMarker } from './HeadMarker';
-import { createItemPathData, type ItemShape } from './MaterialSurface';
+import { createItemPathData } from './MaterialSurface';
 
 /** Room around the bed for the markers on its edge, in points. */
 export const BED_MAP_PADDING = 5;

@@ -7,13 +7,10 @@ import {
   Path,
   Stop,
 } from 'react-native-svg';
-import type { FitTarget } from '../../../schemas/design';
+import type { ItemShape } from '../../engine/design/pieceLayout';
 import { Colors } from '../../theme';
 import type { MaterialLook } from '../../theme/materialLooks';
 import { createTextureLayers } from './textures';
-
-/** The outline of the thing being burnt, in bed millimetres. */
-export type ItemShape = Omit<FitTarget, 'margin_mm'>;
 
 interface SurfaceProps {
   shape: ItemShape['shape'];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Design } from '../../../schemas/design';
 import type { ArtworkLayer } from '../../engine/artwork/types';
+import { layOutPiece } from '../../engine/design/pieceLayout';
 import { expandBounds } from '../../engine/geometry/bounds';
 import { canCut } from '../../engine/material/materialSettings';
 import { useArtwork, type Piece } from '../../hooks/useArtwork';
@@ -11,7 +12,6 @@ import { Icon, Skeleton } from '../ui';
 import { ArtworkLayers } from './ArtworkLayers';
 import { BedSvg } from './BedSvg';
 import { MaterialSurface } from './MaterialSurface';
-import { layOutPiece } from './pieceLayout';
 
 /** Both are fractions of the piece's longer side. */
 const SHADOW_MARGIN = 0.045;

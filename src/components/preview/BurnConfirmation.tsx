@@ -20,7 +20,7 @@ import { HazardNotice } from '../materials/HazardNotice';
 import { ResolvedPieceView } from '../piece/PieceView';
 import { AppText, Checkbox, Notice, Row } from '../ui';
 import { BurnActions } from './BurnActions';
-import { listOperations } from './listOperations';
+import { listOperations } from '../../engine/artwork/listOperations';
 
 interface JobSummaryProps {
   subject: BurnSubject;

@@ -18,7 +18,7 @@ import { BurnFlowSheet, BurnFlowStatus } from './BurnFlowSheet';
 import { EstimateCard } from './EstimateCard';
 import { FrameOptionsCard } from './FrameOptionsCard';
 import { RefusalNotice, WarningNotice } from './JobNotices';
-import { listOperations } from './listOperations';
+import { listOperations } from '../../engine/artwork/listOperations';
 import { PositionPanel } from './PositionPanel';
 import { PreviewStage } from './PreviewStage';
 import { SettingsCard } from './SettingsCard';

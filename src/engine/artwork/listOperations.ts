@@ -1,5 +1,5 @@
 import { OPERATIONS, type Operation } from '../../../schemas/material';
-import type { ArtworkLayer } from '../../engine/artwork/types';
+import type { ArtworkLayer } from './types';
 
 /** Returns the operations whose settings `layers` burn with, in burn order. */
 export function listOperations(
