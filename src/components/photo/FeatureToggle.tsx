@@ -37,7 +37,7 @@ export function FeatureToggle({
       ) : (
         <Icon
           name={isOn ? 'checkmark-circle' : offIcon}
-          size={18}
+          size={16}
           color={color}
         />
       )}
@@ -55,9 +55,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: Spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: Spacing.sm,
+    paddingHorizontal: Spacing.xs,
     borderRadius: Radius.pill,
     borderWidth: 1,
     borderColor: Colors.border,

@@ -13,37 +13,35 @@ const COMPACTNESS = 12;
 /** Lightness, two chroma components, X and Y. */
 export const CENTER_SIZE = 5;
 
-function assignPixels(
+/** Gives `label` the pixels near its centre that are closer to it than to any earlier one. */
+function claimPixels(
   { width, height, colors }: LabImage,
-  centers: Float32Array,
+  [lightness, greenRed, blueYellow, centerX, centerY]: Float32Array,
   cellSize: number,
+  label: number,
   labels: Int32Array,
+  distances: Float32Array,
 ): void {
-  const distances = new Float32Array(labels.length).fill(Infinity);
   const spatialWeight = (COMPACTNESS / cellSize) ** 2;
-  for (let label = 0; label * CENTER_SIZE < centers.length; label++) {
-    const [lightness, greenRed, blueYellow, centerX, centerY] =
-      centers.subarray(label * CENTER_SIZE);
-    const firstX = Math.max(0, Math.round(centerX - cellSize));
-    const endX = Math.min(width, centerX + cellSize);
-    const endY = Math.min(height, centerY + cellSize);
-    for (let y = Math.max(0, Math.round(centerY - cellSize)); y < endY; y++) {
-      const rowDistance = (y - centerY) ** 2;
-      for (let x = firstX, index = y * width + x; x < endX; x++, index++) {
-        const offset = index * 3;
-        const deltaL = colors[offset] - lightness;
-        const deltaA = colors[offset + 1] - greenRed;
-        const deltaB = colors[offset + 2] - blueYellow;
-        const deltaX = x - centerX;
-        const distance =
-          deltaL * deltaL +
-          deltaA * deltaA +
-          deltaB * deltaB +
-          (deltaX * deltaX + rowDistance) * spatialWeight;
-        if (distance < distances[index]) {
-          distances[index] = distance;
-          labels[index] = label;
-        }
+  const firstX = Math.max(0, Math.round(centerX - cellSize));
+  const endX = Math.min(width, centerX + cellSize);
+  const endY = Math.min(height, centerY + cellSize);
+  for (let y = Math.max(0, Math.round(centerY - cellSize)); y < endY; y++) {
+    const rowDistance = (y - centerY) ** 2;
+    for (let x = firstX, index = y * width + x; x < endX; x++, index++) {
+      const offset = index * 3;
+      const deltaL = colors[offset] - lightness;
+      const deltaA = colors[offset + 1] - greenRed;
+      const deltaB = colors[offset + 2] - blueYellow;
+      const deltaX = x - centerX;
+      const distance =
+        deltaL * deltaL +
+        deltaA * deltaA +
+        deltaB * deltaB +
+        (deltaX * deltaX + rowDistance) * spatialWeight;
+      if (distance < distances[index]) {
+        distances[index] = distance;
+        labels[index] = label;
       }
     }
   }
@@ -138,8 +136,18 @@ export async function findSuperpixels(
   const count = columnCount * rowCount;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const { centers } = averageGroups(image, { labels, count });
-    assignPixels(image, centers, cellSize, labels);
-    await slicer.yieldToUi();
+    const distances = new Float32Array(labels.length).fill(Infinity);
+    for (let label = 0; label < count; label++) {
+      const center = centers.subarray(
+        label * CENTER_SIZE,
+        (label + 1) * CENTER_SIZE,
+      );
+      claimPixels(image, center, cellSize, label, labels, distances);
+      if (slicer.isDue()) {
+        await slicer.yieldToUi();
+      }
+    }
   }
+  await slicer.yieldToUi();
   return labelComponents(labels, width, cellSize ** 2 / 4);
 }
