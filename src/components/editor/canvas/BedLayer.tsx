@@ -7,10 +7,11 @@ import {
   type Grid,
   type Viewport,
 } from '../../../engine/canvas/viewport';
+import type { ItemShape } from '../../../engine/design/pieceLayout';
 import type { Bounds } from '../../../engine/geometry/types';
 import { Colors } from '../../../theme';
 import type { MaterialLook } from '../../../theme/materialLooks';
-import { MaterialSurface, type ItemShape } from '../../piece/MaterialSurface';
+import { MaterialSurface } from '../../piece/MaterialSurface';
 import { AnimatedPath, BedGroup, CanvasLayer } from './animatedSvg';
 
 const DOT_SIZE_PER_PITCH = 0.06;

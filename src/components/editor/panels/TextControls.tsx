@@ -18,6 +18,8 @@ import { Notice, NumberField, Row, TextField, Toggle } from '../../ui';
 import { FontStrip } from './FontStrip';
 
 const MAX_VISIBLE_LINE_COUNT = 3;
+/** Roughly where a line wraps in the field, with and without a row of its own. */
+const WRAP_LENGTHS = { ownRow: 28, sharedRow: 18 };
 
 function MissingCharactersNotice({
   text,
@@ -60,6 +62,12 @@ export function TextControls({ object, isCompact }: TextControlsProps) {
   const { text, fontId, size_mm, multiline } = object.payload;
   const lines = text.split(/\r\n|\r|\n/);
 
+  const wrapLength = isCompact ? WRAP_LENGTHS.ownRow : WRAP_LENGTHS.sharedRow;
+  const lineCount = lines.reduce(
+    (count, line) => count + Math.max(1, Math.ceil(line.length / wrapLength)),
+    0,
+  );
+
   const sizeFields = (
     <>
       <NumberField
@@ -96,7 +104,7 @@ export function TextControls({ object, isCompact }: TextControlsProps) {
           maxLength={MAX_TEXT_LENGTH}
           multiline={multiline}
           numberOfLines={
-            multiline ? Math.min(lines.length, MAX_VISIBLE_LINE_COUNT) : 1
+            multiline ? Math.min(lineCount, MAX_VISIBLE_LINE_COUNT) : 1
           }
           autoFocus={text === ''}
           autoCorrect={false}
