@@ -62,7 +62,7 @@ function createScene(piece: Piece, isCutsOnly?: boolean): Scene | null {
 }
 
 // A phone redraws a whole SVG on any change, so each rate of change has its own.
-const UnburntPiece = memo(function UnburntPiece({ scene }: { scene: Scene }) {
+const UnburntPiece = memo(({ scene }: { scene: Scene }) => {
   const { piece, layout, viewBounds, jobLayers, earlierLayers } = scene;
   const { item, sizeMm } = layout;
   return (
@@ -86,7 +86,7 @@ interface MarksProps {
   clipPathData: string | null;
 }
 
-const Marks = memo(function Marks({ scene, clipPathData }: MarksProps) {
+const Marks = memo(({ scene, clipPathData }: MarksProps) => {
   const clipId = useId();
   const { piece, layout, viewBounds, jobLayers } = scene;
   return (

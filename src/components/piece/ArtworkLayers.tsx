@@ -71,46 +71,48 @@ interface ArtworkLayersProps {
 }
 
 /** What the laser marks: an SVG group in the layers' own millimetres, Y up. */
-export const ArtworkLayers = memo(function ArtworkLayers({
-  layers,
-  look,
-  lineWidthMm = DEFAULT_LINE_WIDTH_MM,
-  lineIntervalMm = DEFAULT_LINE_INTERVAL_MM,
-  canCut = true,
-}: ArtworkLayersProps) {
-  const getFillOpacity = createFillOpacityScale(layers);
-  return (
-    <G>
-      {layers.map((layer, index) =>
-        layer.kind === 'fill' ? (
-          <Fill
-            key={index}
-            layer={layer}
-            color={look.markColor}
-            opacity={getFillOpacity(layer)}
-          />
-        ) : layer.kind === 'bitmap' ? (
-          <BitmapLayerImage
-            key={index}
-            layer={layer}
-            markColor={look.markColor}
-            lineIntervalMm={lineIntervalMm}
-          />
-        ) : null,
-      )}
-      {/* Lines burn after all engraving, so they are drawn over it. */}
-      {layers.map(
-        (layer, index) =>
-          layer.kind === 'line' && (
-            <Line
+export const ArtworkLayers = memo(
+  ({
+    layers,
+    look,
+    lineWidthMm = DEFAULT_LINE_WIDTH_MM,
+    lineIntervalMm = DEFAULT_LINE_INTERVAL_MM,
+    canCut = true,
+  }: ArtworkLayersProps) => {
+    const getFillOpacity = createFillOpacityScale(layers);
+    return (
+      <G>
+        {layers.map((layer, index) =>
+          layer.kind === 'fill' ? (
+            <Fill
               key={index}
               layer={layer}
               color={look.markColor}
-              width={lineWidthMm}
-              isCut={canCut && layer.operation === 'cut'}
+              opacity={getFillOpacity(layer)}
             />
-          ),
-      )}
-    </G>
-  );
-});
+          ) : layer.kind === 'bitmap' ? (
+            <BitmapLayerImage
+              key={index}
+              layer={layer}
+              markColor={look.markColor}
+              lineIntervalMm={lineIntervalMm}
+            />
+          ) : null,
+        )}
+        {/* Lines burn after all engraving, so they are drawn over it. */}
+        {layers.map(
+          (layer, index) =>
+            layer.kind === 'line' && (
+              <Line
+                key={index}
+                layer={layer}
+                color={look.markColor}
+                width={lineWidthMm}
+                isCut={canCut && layer.operation === 'cut'}
+              />
+            ),
+        )}
+      </G>
+    );
+  },
+);

@@ -43,81 +43,77 @@ export function createItemPathData(
   ].join('');
 }
 
-const Surface = memo(function Surface({
-  shape,
-  width,
-  height,
-  look,
-  hasShadow,
-}: SurfaceProps) {
-  const id = useId();
-  const outline = createItemPathData(shape, width, height);
-  const size = Math.max(width, height);
-  const textureScale = Math.max(1, size / MAX_TEXTURE_SIZE_MM);
-  const textureLayers = createTextureLayers(
-    look.texture,
-    width / textureScale,
-    height / textureScale,
-  );
+const Surface = memo(
+  ({ shape, width, height, look, hasShadow }: SurfaceProps) => {
+    const id = useId();
+    const outline = createItemPathData(shape, width, height);
+    const size = Math.max(width, height);
+    const textureScale = Math.max(1, size / MAX_TEXTURE_SIZE_MM);
+    const textureLayers = createTextureLayers(
+      look.texture,
+      width / textureScale,
+      height / textureScale,
+    );
 
-  return (
-    <G>
-      <Defs>
-        <LinearGradient id={`${id}surface`} x1={0} y1={1} x2={1} y2={0}>
-          <Stop offset={0} stopColor={look.surfaceColors[0]} />
-          <Stop offset={1} stopColor={look.surfaceColors[1]} />
-        </LinearGradient>
-        <ClipPath id={`${id}outline`}>
-          <Path d={outline} />
-        </ClipPath>
-      </Defs>
-      {hasShadow && (
-        <G transform={`translate(0 ${-0.014 * size})`}>
-          <Path d={outline} fill={SHADOW_COLOR} fillOpacity={0.06} />
-          {SHADOW_STEPS.map(step => (
-            <Path
-              key={step}
-              d={outline}
-              fill="none"
-              stroke={SHADOW_COLOR}
-              strokeOpacity={0.024 - 0.0021 * step}
-              strokeWidth={0.007 * size * step}
-            />
-          ))}
+    return (
+      <G>
+        <Defs>
+          <LinearGradient id={`${id}surface`} x1={0} y1={1} x2={1} y2={0}>
+            <Stop offset={0} stopColor={look.surfaceColors[0]} />
+            <Stop offset={1} stopColor={look.surfaceColors[1]} />
+          </LinearGradient>
+          <ClipPath id={`${id}outline`}>
+            <Path d={outline} />
+          </ClipPath>
+        </Defs>
+        {hasShadow && (
+          <G transform={`translate(0 ${-0.014 * size})`}>
+            <Path d={outline} fill={SHADOW_COLOR} fillOpacity={0.06} />
+            {SHADOW_STEPS.map(step => (
+              <Path
+                key={step}
+                d={outline}
+                fill="none"
+                stroke={SHADOW_COLOR}
+                strokeOpacity={0.024 - 0.0021 * step}
+                strokeWidth={0.007 * size * step}
+              />
+            ))}
+          </G>
+        )}
+        <Path d={outline} fill={`url(#${id}surface)`} />
+        <G clipPath={`url(#${id}outline)`}>
+          <G transform={`scale(${textureScale})`}>
+            {textureLayers.map(
+              ({ pathData, tone, opacity, strokeWidth }, index) => {
+                const color = tone === 'shade' ? look.shadeColor : Colors.white;
+                return (
+                  <Path
+                    key={index}
+                    d={pathData}
+                    fill={strokeWidth ? 'none' : color}
+                    fillOpacity={opacity * look.textureStrength}
+                    stroke={strokeWidth ? color : 'none'}
+                    strokeOpacity={opacity * look.textureStrength}
+                    strokeWidth={strokeWidth}
+                    strokeLinecap="round"
+                  />
+                );
+              },
+            )}
+          </G>
+          <Path
+            d={outline}
+            fill="none"
+            stroke={look.isDark ? Colors.white : look.shadeColor}
+            strokeOpacity={look.isDark ? 0.12 : 0.22}
+            strokeWidth={0.007 * size}
+          />
         </G>
-      )}
-      <Path d={outline} fill={`url(#${id}surface)`} />
-      <G clipPath={`url(#${id}outline)`}>
-        <G transform={`scale(${textureScale})`}>
-          {textureLayers.map(
-            ({ pathData, tone, opacity, strokeWidth }, index) => {
-              const color = tone === 'shade' ? look.shadeColor : Colors.white;
-              return (
-                <Path
-                  key={index}
-                  d={pathData}
-                  fill={strokeWidth ? 'none' : color}
-                  fillOpacity={opacity * look.textureStrength}
-                  stroke={strokeWidth ? color : 'none'}
-                  strokeOpacity={opacity * look.textureStrength}
-                  strokeWidth={strokeWidth}
-                  strokeLinecap="round"
-                />
-              );
-            },
-          )}
-        </G>
-        <Path
-          d={outline}
-          fill="none"
-          stroke={look.isDark ? Colors.white : look.shadeColor}
-          strokeOpacity={look.isDark ? 0.12 : 0.22}
-          strokeWidth={0.007 * size}
-        />
       </G>
-    </G>
-  );
-});
+    );
+  },
+);
 
 interface MaterialSurfaceProps {
   item: ItemShape;
