@@ -13,8 +13,10 @@ import type { RootState } from '../../store/types';
 import { NameDialog } from '../ui';
 import { FailureDialog } from './FailureDialog';
 
+type SaveState = 'saving' | 'saved' | 'savedOnDevice' | 'edited' | 'syncFailed';
+
 /** Null for a draft that has no saved design. */
-function selectSaveState(state: RootState) {
+function selectSaveState(state: RootState): SaveState | null {
   const design = selectLinkedDesign(state);
   if (!design) {
     return null;
@@ -71,6 +73,6 @@ export function useSaveDraft() {
       <FailureDialog title={t('designs.save.failed')} task={task} />
     </>
   );
-  const saveState = task.isRunning ? ('saving' as const) : storedState;
+  const saveState: SaveState | null = task.isRunning ? 'saving' : storedState;
   return { saveState, requestSave, saveDialogs };
 }

@@ -34,7 +34,7 @@ export async function paintRings(
       const start = spans[index] / UNITS_PER_PIXEL;
       const end = spans[index + 1] / UNITS_PER_PIXEL;
       for (let x = Math.floor(start); x < end; x++) {
-        const width = Math.min(end, x + 1) - Math.max(start, x);
+        const width = (end < x + 1 ? end : x + 1) - (start > x ? start : x);
         values[rowOffset + x] += width / SCAN_ROWS_PER_PIXEL;
       }
     }

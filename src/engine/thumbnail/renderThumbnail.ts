@@ -12,6 +12,7 @@ import {
   multiplyMatrices,
   transformRings,
 } from '../geometry/matrix';
+import { forEachRow } from '../image/forEachRow';
 import type { RgbaImage } from '../image/types';
 import { createTimeSlicer, type TimeSlicer } from '../task';
 import {
@@ -37,33 +38,41 @@ function createItemRing(item: ItemShape) {
     : getBoundsRing(bounds);
 }
 
+/** Returns the surface's RGB color for each value of `x + y`. */
+function createGradient(look: MaterialLook, size: number): Uint8Array {
+  const [start, end] = look.surfaceColors.map(parseColor);
+  return new Uint8Array(2 * size * 3).map((_, index) => {
+    const channel = index % 3;
+    const fraction = (index - channel) / (2 * size * 3);
+    return start[channel] + (end[channel] - start[channel]) * fraction;
+  });
+}
+
 async function composeImage(
-  surface: Coverage,
-  marks: Coverage,
+  { size, values: surfaceValues }: Coverage,
+  { values: markValues }: Coverage,
   look: MaterialLook,
   slicer: TimeSlicer,
 ): Promise<RgbaImage> {
-  const { size } = surface;
-  const [startColor, endColor] = look.surfaceColors.map(parseColor);
+  const gradient = createGradient(look, size);
   const markColor = parseColor(look.markColor);
   const pixels = new Uint8Array(size * size * 4);
-  for (let y = 0; y < size; y++) {
+
+  function composeRow(y: number) {
     for (let x = 0; x < size; x++) {
       const source = (size - 1 - y) * size + x;
       const target = (y * size + x) * 4;
-      const mark = Math.min(1, marks.values[source]);
-      const gradient = (x + y) / (2 * size);
+      const mark = markValues[source] < 1 ? markValues[source] : 1;
+      const opacity = surfaceValues[source] + mark;
       for (let channel = 0; channel < 3; channel++) {
-        const start = startColor[channel];
-        const base = start + (endColor[channel] - start) * gradient;
+        const base = gradient[(x + y) * 3 + channel];
         pixels[target + channel] = base + (markColor[channel] - base) * mark;
       }
-      pixels[target + 3] = 255 * Math.min(1, surface.values[source] + mark);
-    }
-    if (slicer.isDue()) {
-      await slicer.yieldToUi();
+      pixels[target + 3] = opacity < 1 ? 255 * opacity : 255;
     }
   }
+
+  await forEachRow(size, composeRow, slicer);
   return { width: size, height: size, pixels };
 }
 
