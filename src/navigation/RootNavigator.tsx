@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StorageFailureDialog } from '../components/app/StorageFailureDialog';
+import { OverlayProvider } from '../components/ui';
 import type { RootStackParamList } from '../hooks/routes';
 import { useAppStore } from '../hooks/store';
 import { useDesignSync } from '../hooks/useDesignSync';
@@ -38,6 +38,11 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: Colors.background },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a drag anywhere goes back by default, also one that is meant for a control.
+  fullScreenGestureEnabled: false,
+};
 const PROMPT_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 function selectFirstRoute(state: RootState) {
@@ -49,7 +54,7 @@ function selectFirstRoute(state: RootState) {
     : { name: 'LaserSetup', params: { isFirstRun: true } };
 }
 
-/** No route is a native modal, which would cover the bottom sheets. */
+/** No route is a native modal, which would cover the sheets and dialogs. */
 export function RootNavigator() {
   const store = useAppStore();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -62,8 +67,8 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       initialState={{ routes: [selectFirstRoute(store.getState())] }}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Safety" component={SafetyScreen} />
           {/* A drag that starts at the canvas's edge must not go back. */}
@@ -96,7 +101,7 @@ export function RootNavigator() {
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
         <StorageFailureDialog />
-      </BottomSheetModalProvider>
+      </OverlayProvider>
     </NavigationContainer>
   );
 }

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Colors, MaxWidth, Radius, Shadow, Spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { IconTile, type IconName } from './Icon';
 
 interface DialogProps {
@@ -40,64 +35,38 @@ export function Dialog({
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          contentContainerStyle={styles.scrollContent}
-          keyboardShouldPersistTaps="handled"
-          bounces={false}
-        >
-          <View style={styles.dialog}>
-            <View style={styles.heading}>
-              {icon && (
-                <IconTile
-                  name={icon}
-                  isDanger={actions[0]?.variant === 'danger'}
-                />
-              )}
-              <AppText variant="title" role="heading" align="center">
-                {title}
-              </AppText>
-              {message && (
-                <AppText color={Colors.textSecondary} align="center">
-                  {message}
-                </AppText>
-              )}
-            </View>
-            {children}
-            <View style={styles.actions}>
-              {actions.map(action => (
-                <Button key={action.label} {...action} />
-              ))}
-              <Button
-                variant="secondary"
-                label={closeLabel ?? t('common.cancel')}
-                onPress={onClose}
-              />
-            </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <DialogLayer label={title} onClose={onClose}>
+      <View style={styles.dialog}>
+        <View style={styles.heading}>
+          {icon && (
+            <IconTile name={icon} isDanger={actions[0]?.variant === 'danger'} />
+          )}
+          <AppText variant="title" role="heading" align="center">
+            {title}
+          </AppText>
+          {message && (
+            <AppText color={Colors.textSecondary} align="center">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
+        <View style={styles.actions}>
+          {actions.map(action => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button
+            variant="secondary"
+            label={closeLabel ?? t('common.cancel')}
+            onPress={onClose}
+          />
+        </View>
+      </View>
+    </DialogLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: Colors.scrim },
-  scrollContent: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: Spacing.xl,
-    paddingVertical: 2 * Spacing.xl,
-  },
   dialog: {
     width: '100%',
     maxWidth: MaxWidth.dialog,

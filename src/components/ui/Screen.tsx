@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, DarkColors, MaxWidth, Spacing } from '../../theme';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -32,6 +33,7 @@ export function Screen({
   isDark,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const scrollRef = useFocusedFieldScroll();
   const columnStyle = [styles.column, { maxWidth }];
   const bottomPadding = {
     paddingBottom: Math.max(insets.bottom, Spacing.sm) + Spacing.sm,
@@ -55,6 +57,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               columnStyle,

@@ -13,9 +13,13 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Colors, MaxWidth, Radius, Spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useOverlayRegistration } from './OverlayProvider';
 import { Row } from './Row';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
+/** Without a threshold, the sheet's pan takes the sideways drags of lists and sliders on Android. */
+const PAN_THRESHOLDS: [number, number] = [-8, 8];
 
 interface SheetProps {
   isOpen: boolean;
@@ -55,6 +59,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isOpenRef = useRef(false);
+  const scrollRef = useFocusedFieldScroll();
+  useOverlayRegistration(isOpen);
   useBackHandler(isOpen, onClose);
 
   useEffect(() => {
@@ -101,6 +107,7 @@ export function Sheet({
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!hasGestures}
+      activeOffsetY={PAN_THRESHOLDS}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
@@ -113,17 +120,22 @@ export function Sheet({
           role="dialog"
           aria-label={title}
           aria-modal
+          onAccessibilityEscape={onClose}
           style={[styles.content, styles.fullHeight]}
         >
           {header}
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+        >
           <View
             role="dialog"
             aria-label={title}
             aria-modal
+            onAccessibilityEscape={onClose}
             style={[
               styles.content,
               { paddingBottom: insets.bottom + Spacing.lg },
