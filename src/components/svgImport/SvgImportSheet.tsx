@@ -1,51 +1,86 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { FileImport, ImportStep } from '../../hooks/useFileImport';
+import type { Failure } from '../../errors/AppError';
+import type { FileImport } from '../../hooks/useFileImport';
 import { describeFailure } from '../../localization/describeError';
-import { Spacing } from '../../theme';
-import { AppText, Button, EmptyState, ProgressBar, Sheet } from '../ui';
+import { Radius, Spacing } from '../../theme';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ProgressBar,
+  Sheet,
+  Skeleton,
+} from '../ui';
+import { ImportFooter, ImportPicture } from './ImportLayout';
 import { SvgReview } from './SvgReview';
 
-interface StepProps<Name extends ImportStep['name']> {
-  step: Extract<ImportStep, { name: Name }>;
-  fileImport: FileImport;
+const SKELETON_ROW_HEIGHTS = [54, 72, 72];
+
+interface ImportProgressProps {
+  fileName: string;
+  fraction: number;
+  onCancel(): void;
 }
 
-function ImportProgress({ step, fileImport }: StepProps<'reading'>) {
+function ImportProgress({ fileName, fraction, onCancel }: ImportProgressProps) {
   const { t } = useTranslation();
-  const label = t('svgImport.reading', { name: step.fileName });
+  const label = t('svgImport.reading', { name: fileName });
   return (
-    <View style={styles.progress}>
-      <AppText variant="bodyStrong" align="center" numberOfLines={2}>
-        {label}
-      </AppText>
-      <ProgressBar label={label} fraction={step.fraction} />
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={fileImport.cancelImport}
-      />
-    </View>
+    <>
+      <View style={styles.skeleton}>
+        <ImportPicture>
+          <View style={styles.progress}>
+            <AppText variant="bodyStrong" align="center" numberOfLines={2}>
+              {label}
+            </AppText>
+            <ProgressBar label={label} fraction={fraction} />
+          </View>
+        </ImportPicture>
+        {SKELETON_ROW_HEIGHTS.map((height, index) => (
+          <Skeleton
+            key={index}
+            width="100%"
+            height={height}
+            borderRadius={Radius.field}
+          />
+        ))}
+      </View>
+      <ImportFooter>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      </ImportFooter>
+    </>
   );
 }
 
-function ImportFailure({ step: { failure }, fileImport }: StepProps<'failed'>) {
+interface ImportFailureProps {
+  failure: Failure;
+  onChooseAnother(): void;
+}
+
+function ImportFailure({ failure, onChooseAnother }: ImportFailureProps) {
   const { t } = useTranslation();
   const isUnreadable = failure.code === 'svgUnreadable';
   const reason = describeFailure(failure);
   return (
     <>
-      <View role="alert">
+      <View role="alert" style={styles.failure}>
         <EmptyState
           errorIcon="document-outline"
           title={isUnreadable ? reason : t('svgImport.failedTitle')}
           message={isUnreadable ? t('svgImport.unreadableHint') : reason}
         />
       </View>
-      <Button
-        label={t('svgImport.chooseAnother')}
-        onPress={fileImport.pickFile}
-      />
+      <ImportFooter>
+        <Button
+          label={t('svgImport.chooseAnother')}
+          onPress={onChooseAnother}
+        />
+      </ImportFooter>
     </>
   );
 }
@@ -53,36 +88,39 @@ function ImportFailure({ step: { failure }, fileImport }: StepProps<'failed'>) {
 /** Shows the progress, the refusal or the review of the file that `fileImport` picked. */
 export function SvgImportSheet({ fileImport }: { fileImport: FileImport }) {
   const { t } = useTranslation();
-  const { isOpen, step, confirmImport, cancelImport } = fileImport;
-  const isReview = step?.name === 'review';
+  const { isOpen, step, pickFile, confirmImport, cancelImport } = fileImport;
   return (
     <Sheet
       isOpen={isOpen}
-      title={t(isReview ? 'svgImport.reviewTitle' : 'svgImport.title')}
+      title={t(
+        step?.name === 'review' ? 'svgImport.reviewTitle' : 'svgImport.title',
+      )}
       isFullHeight
       onClose={cancelImport}
     >
-      {isReview ? (
+      {step?.name === 'reading' && (
+        <ImportProgress
+          fileName={step.fileName}
+          fraction={step.fraction}
+          onCancel={cancelImport}
+        />
+      )}
+      {step?.name === 'failed' && (
+        <ImportFailure failure={step.failure} onChooseAnother={pickFile} />
+      )}
+      {step?.name === 'review' && (
         <SvgReview
           fileName={step.fileName}
           svgImport={step.svgImport}
           onConfirm={confirmImport}
         />
-      ) : (
-        <View style={styles.status}>
-          {step?.name === 'reading' && (
-            <ImportProgress step={step} fileImport={fileImport} />
-          )}
-          {step?.name === 'failed' && (
-            <ImportFailure step={step} fileImport={fileImport} />
-          )}
-        </View>
       )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flex: 1, justifyContent: 'center', paddingBottom: 2 * Spacing.xxl },
-  progress: { gap: Spacing.lg },
+  skeleton: { flex: 1, gap: Spacing.md, overflow: 'hidden' },
+  progress: { gap: Spacing.md, paddingHorizontal: Spacing.xl },
+  failure: { flex: 1, justifyContent: 'center' },
 });

@@ -1,25 +1,21 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/store';
 import type { FileImport } from '../../hooks/useFileImport';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeFailure } from '../../localization/describeError';
 import { describeSvgNotices } from '../../localization/describeSvg';
 import type { SvgImport } from '../../services/svgImport';
 import { selectHasPro } from '../../store/slices/accountSlice';
 import { selectDraft } from '../../store/slices/editorSlice';
-import { Colors, Radius, Spacing } from '../../theme';
+import { Spacing } from '../../theme';
 import { PieceView } from '../piece/PieceView';
 import { Button, Notice, SectionHeader } from '../ui';
+import { ImportFooter, ImportPicture } from './ImportLayout';
 import { ImportSizeFields } from './ImportSizeFields';
 import { SvgColorList } from './SvgColorList';
 import { useSvgReview } from './useSvgReview';
-
-/** Leaves the size fields above the keyboard on a small phone. */
-const PICTURE_HEIGHT_RATIO = 0.27;
 
 interface SvgReviewProps {
   fileName: string;
@@ -29,8 +25,6 @@ interface SvgReviewProps {
 
 export function SvgReview({ fileName, svgImport, onConfirm }: SvgReviewProps) {
   const { t } = useTranslation();
-  const { height } = useWindowLayout();
-  const insets = useSafeAreaInsets();
   const draft = useAppSelector(selectDraft);
   const hasPro = useAppSelector(selectHasPro);
   const review = useSvgReview(svgImport, onConfirm);
@@ -59,11 +53,7 @@ export function SvgReview({ fileName, svgImport, onConfirm }: SvgReviewProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View
-          style={[styles.picture, { height: height * PICTURE_HEIGHT_RATIO }]}
-        >
-          {design && <PieceView design={design} />}
-        </View>
+        <ImportPicture>{design && <PieceView design={design} />}</ImportPicture>
         <ImportSizeFields
           ownBounds={review.ownBounds}
           hasPhysicalSize={svgImport.hasPhysicalSize}
@@ -90,26 +80,18 @@ export function SvgReview({ fileName, svgImport, onConfirm }: SvgReviewProps) {
           </>
         )}
       </BottomSheetScrollView>
-      <View
-        style={[styles.footer, { paddingBottom: insets.bottom + Spacing.lg }]}
-      >
+      <ImportFooter>
         {failure && <Notice tone="danger" message={describeFailure(failure)} />}
         <Button
           label={t('svgImport.add')}
           isDisabled={!hasInk || review.isUpdating}
           onPress={review.addToDesign}
         />
-      </View>
+      </ImportFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: Spacing.md },
-  picture: {
-    padding: Spacing.sm,
-    borderRadius: Radius.card,
-    backgroundColor: Colors.canvas,
-  },
-  footer: { gap: Spacing.sm },
 });

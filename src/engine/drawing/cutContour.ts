@@ -1,34 +1,44 @@
 import { listInkPaths } from '../artwork/layers';
 import type { ArtworkLayer } from '../artwork/types';
+import { calculateBounds, getLongerSide } from '../geometry/bounds';
 import {
   offsetRings,
   simplifyCoordinates,
   unionRings,
 } from '../geometry/clipper';
 import { calculateConvexHull } from '../geometry/convexHull';
-import { calculateSignedArea, toClosedPolylines } from '../geometry/polygon';
+import {
+  calculateSignedArea,
+  countVertices,
+  toClosedPolylines,
+} from '../geometry/polygon';
 import { createRoundStyle, strokePolylines } from '../geometry/stroke';
 import type { Coordinates, Polyline } from '../geometry/types';
-import { createTimeSlicer, type TaskOptions } from '../task';
+import { createTimeSlicer, type TaskOptions, type TimeSlicer } from '../task';
+
+type Rings = Coordinates[];
 
 /** Invisible on a cut edge, and it removes most of the vertices that make an offset slow. */
 const SIMPLIFY_TOLERANCE_MM = 0.02;
 /** Gives an open path an area to offset. */
 const LINE_WIDTH_MM = 0.02;
-const MIN_BATCH_COORDINATE_COUNT = 2000;
-/** Radii of the closing that bridges separate parts, as multiples of the first one. */
-const BRIDGE_RADIUS_FACTORS = [1, 2, 4];
+const FIRST_STEP_MM = 0.5;
+const STEP_GROWTH = 3;
+const MAX_BATCH_VERTEX_COUNT = 1000;
 /** A narrower notch would only char, so the contour passes over it. */
 const MIN_BRIDGE_RADIUS_MM = 2;
+/** The radius that bridges separate parts doubles at each attempt. */
+const BRIDGE_ATTEMPT_COUNT = 3;
+/** A bridge narrower than twice this fraction of the offset would break. */
+const MIN_BRIDGE_RATIO = 0.75;
 
-function removeHoles(rings: Coordinates[]): Coordinates[] {
-  const outerRings = rings.filter(ring => calculateSignedArea(ring) > 0);
-  // The union absorbs the islands that lay inside the holes.
-  return unionRings(outerRings);
+function simplifyRings(rings: Rings): Rings {
+  return rings.map(ring => simplifyCoordinates(ring, SIMPLIFY_TOLERANCE_MM));
 }
 
-function simplifyRings(rings: Coordinates[]): Coordinates[] {
-  return rings.map(ring => simplifyCoordinates(ring, SIMPLIFY_TOLERANCE_MM));
+/** An island inside a removed hole stays as a ring, until the next union absorbs it. */
+function removeHoles(rings: Rings): Rings {
+  return rings.filter(ring => calculateSignedArea(ring) > 0);
 }
 
 function listPolylines(layer: ArtworkLayer): Polyline[] {
@@ -37,15 +47,53 @@ function listPolylines(layer: ArtworkLayer): Polyline[] {
     : toClosedPolylines(listInkPaths([layer]));
 }
 
-function fillPolyline({ coordinates, isClosed }: Polyline): Coordinates[] {
-  const path = simplifyCoordinates(coordinates, SIMPLIFY_TOLERANCE_MM);
+function fillPolyline({ coordinates, isClosed }: Polyline): Rings {
+  const [path] = simplifyRings([coordinates]);
   const area = isClosed ? unionRings([path]) : [];
   return area.length > 0 || path.length === 0
-    ? area
+    ? removeHoles(area)
     : strokePolylines(
         [{ coordinates: path, isClosed }],
         createRoundStyle(LINE_WIDTH_MM),
       );
+}
+
+/** Returns the outer rings of `rings` grown by `distanceMm`. Halving keeps each Clipper call short. */
+async function growRings(
+  rings: Rings,
+  distanceMm: number,
+  slicer: TimeSlicer,
+): Promise<Rings> {
+  if (slicer.isDue()) {
+    await slicer.yieldToUi();
+  }
+  if (rings.length <= 1 || countVertices(rings) <= MAX_BATCH_VERTEX_COUNT) {
+    return simplifyRings(
+      removeHoles(offsetRings(unionRings(rings), distanceMm)),
+    );
+  }
+  const middle = Math.floor(rings.length / 2);
+  const firstHalf = await growRings(rings.slice(0, middle), distanceMm, slicer);
+  const secondHalf = await growRings(rings.slice(middle), distanceMm, slicer);
+  return removeHoles(unionRings([...firstHalf, ...secondHalf]));
+}
+
+/** One wide offset of fine detail makes a quadratic number of crossings; small steps merge it first. */
+async function growInSteps(
+  rings: Rings,
+  distanceMm: number,
+  slicer: TimeSlicer,
+): Promise<Rings> {
+  let grown = rings;
+  for (let reachedMm = 0; reachedMm < distanceMm; ) {
+    const nextMm = Math.min(
+      distanceMm,
+      STEP_GROWTH * reachedMm || FIRST_STEP_MM,
+    );
+    grown = await growRings(grown, nextMm - reachedMm, slicer);
+    reachedMm = nextMm;
+  }
+  return grown;
 }
 
 /**
@@ -56,50 +104,45 @@ export async function createCutContour(
   layers: ArtworkLayer[],
   offsetMm: number,
   options?: TaskOptions,
-): Promise<Coordinates[]> {
+): Promise<Rings> {
   const slicer = createTimeSlicer(options);
-  let silhouette: Coordinates[] = [];
-  let batch: Coordinates[] = [];
-  let remainingCoordinateCount = MIN_BATCH_COORDINATE_COUNT;
-  const mergeBatch = () => {
-    silhouette = removeHoles(unionRings([...silhouette, ...batch]));
-    batch = [];
-    remainingCoordinateCount = silhouette.reduce(
-      (sum, ring) => sum + ring.length,
-      MIN_BATCH_COORDINATE_COUNT,
-    );
-  };
+  const bridgeRadiusMm = Math.max(offsetMm, MIN_BRIDGE_RADIUS_MM);
+  const inkRings: Rings = [];
   for (const polyline of layers.flatMap(listPolylines)) {
-    for (const ring of fillPolyline(polyline)) {
-      batch.push(ring);
-      remainingCoordinateCount -= ring.length;
-    }
-    if (remainingCoordinateCount <= 0) {
-      mergeBatch();
-    }
+    const bounds = calculateBounds([polyline.coordinates]);
+    // The contour cannot enter the hollows of a detail this small.
+    const isDetail =
+      bounds && getLongerSide(bounds) <= offsetMm + bridgeRadiusMm;
+    const hull = isDetail && {
+      coordinates: calculateConvexHull([polyline.coordinates]),
+      isClosed: true,
+    };
+    inkRings.push(...fillPolyline(hull || polyline));
     if (slicer.isDue()) {
       await slicer.yieldToUi();
     }
   }
-  mergeBatch();
-  if (silhouette.length === 0) {
+  if (inkRings.length === 0) {
     return [];
   }
 
-  const grown = simplifyRings(removeHoles(offsetRings(silhouette, offsetMm)));
-  for (const factor of BRIDGE_RADIUS_FACTORS) {
+  // Neighbours then share a batch, and merge early.
+  inkRings.sort((first, second) => first[0] - second[0]);
+  const grown = await growInSteps(inkRings, offsetMm, slicer);
+  let dilated = grown;
+  let radiusMm = 0;
+  for (let attempt = 0; attempt < BRIDGE_ATTEMPT_COUNT; attempt++) {
+    const stepMm = radiusMm || bridgeRadiusMm;
+    dilated = await growRings(dilated, stepMm, slicer);
+    radiusMm += stepMm;
+    const closed = simplifyRings(offsetRings(unionRings(dilated), -radiusMm));
     await slicer.yieldToUi();
-    const radiusMm = factor * Math.max(offsetMm, MIN_BRIDGE_RADIUS_MM);
-    const dilated = simplifyRings(removeHoles(offsetRings(grown, radiusMm)));
-    const closed = offsetRings(dilated, -radiusMm);
-    if (closed.length === 1 && hasStrongNecks(closed, offsetMm)) {
+    if (
+      closed.length === 1 &&
+      offsetRings(closed, -MIN_BRIDGE_RATIO * offsetMm).length <= 1
+    ) {
       return closed;
     }
   }
-  return offsetRings([calculateConvexHull(silhouette)], offsetMm);
-}
-
-/** False when the piece is joined only by a bridge that is narrower than the margin itself. */
-function hasStrongNecks(contour: Coordinates[], offsetMm: number): boolean {
-  return offsetRings(contour, -0.75 * offsetMm).length <= 1;
+  return [calculateConvexHull(grown)];
 }

@@ -52,8 +52,7 @@ function calculateArcRadius(
     : -innerRadiusMm;
 }
 
-/** Returns the letters in millimetres, with Y up, as rings under the non-zero rule. */
-export function layOutText(
+function createTextRings(
   font: LoadedFont,
   payload: TextPayload,
 ): Coordinates[] {
@@ -80,4 +79,17 @@ export function layOutText(
       );
     return transformRings(rings, createTranslation(0, lineY));
   });
+}
+
+/** An edit measures the old text and the new one, and the canvas then draws the new one. */
+const ringsByPayload = new WeakMap<TextPayload, Coordinates[]>();
+
+/** Returns the letters in millimetres, with Y up, as rings under the non-zero rule. `font` is that of `payload`. */
+export function layOutText(
+  font: LoadedFont,
+  payload: TextPayload,
+): Coordinates[] {
+  const rings = ringsByPayload.get(payload) ?? createTextRings(font, payload);
+  ringsByPayload.set(payload, rings);
+  return rings;
 }

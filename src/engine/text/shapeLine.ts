@@ -1,4 +1,5 @@
-import type { Font } from 'fontkit';
+import type { Font, Glyph } from 'fontkit';
+import { transformRings } from '../geometry/matrix';
 import { flattenPathData } from '../geometry/pathData';
 import { orientRings, toRings } from '../geometry/polygon';
 import type { Coordinates } from '../geometry/types';
@@ -30,6 +31,11 @@ const INVISIBLE_CHARACTERS =
 /** Spaced-out letters must not merge into a ligature. */
 const NO_LIGATURES = { liga: false, clig: false };
 
+const flattenedGlyphs = new WeakMap<
+  Glyph,
+  { tolerance: number; rings: Coordinates[] }
+>();
+
 function normalizeLine(line: string): string {
   return line
     .replace(INVISIBLE_CHARACTERS, '')
@@ -46,6 +52,19 @@ export function findMissingCharacters(face: Font, text: string): string[] {
   return [...new Set(normalizeLine(text))].filter(
     character => !hasGlyph(face, character),
   );
+}
+
+/** Returns oriented rings in font units. fontkit returns the same object for each use of a glyph. */
+function flattenGlyph(glyph: Glyph, tolerance: number): Coordinates[] {
+  const cached = flattenedGlyphs.get(glyph);
+  if (cached?.tolerance === tolerance) {
+    return cached.rings;
+  }
+  const rings = orientRings(
+    toRings(flattenPathData(glyph.path.toSVG(), { tolerance })),
+  );
+  flattenedGlyphs.set(glyph, { tolerance, rings });
+  return rings;
 }
 
 /** Applies the font's kerning and contextual forms. A missing character leaves a gap. */
@@ -71,12 +90,16 @@ export function shapeLine(
       penX += index > 0 ? letterSpacing * size : 0;
       centerX = penX + (xAdvance * scale) / 2;
     }
-    const polylines = flattenPathData(glyph.path.toSVG(), {
-      matrix: [scale, 0, 0, scale, penX + xOffset * scale, yOffset * scale],
-      tolerance,
-    });
+    const rings = transformRings(flattenGlyph(glyph, tolerance / scale), [
+      scale,
+      0,
+      0,
+      scale,
+      penX + xOffset * scale,
+      yOffset * scale,
+    ]);
     penX += xAdvance * scale;
-    return { rings: orientRings(toRings(polylines)), centerX };
+    return { rings, centerX };
   });
   return { glyphs, width: penX };
 }
