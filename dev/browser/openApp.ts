@@ -8,6 +8,7 @@ import {
   type SimulatorOptions,
 } from '../laser.fake';
 import type { PreviewOptions } from '../preview/previewOptions';
+import { toStorageEntries } from '../standIns/storageStandIns';
 
 export const VIEWPORTS = {
   small: { width: 320, height: 568 },
@@ -54,20 +55,6 @@ export interface AppSession {
   /** As killing and reopening the app does. */
   restart(): Promise<void>;
   close(): Promise<void>;
-}
-
-/** Returns the entries in the form that redux-persist stores. */
-function toStorageEntries(storedState: Record<string, object>) {
-  return Object.entries(storedState).map(([sliceName, state]) => {
-    const fields = Object.entries({
-      ...state,
-      _persist: { version: 1, rehydrated: true },
-    }).map(([key, value]) => [key, JSON.stringify(value)]);
-    return {
-      name: `persist:${sliceName}`,
-      value: JSON.stringify(Object.fromEntries(fields)),
-    };
-  });
 }
 
 /** Opens the preview in a new touch context, with a laser simulator of its own. */

@@ -40,3 +40,17 @@ export function createKeychain(storage: SyncStorage): Keychain {
     removeAllSecrets: async () => storage.removeItem(SECRETS_KEY),
   };
 }
+
+/** Returns the entries in the form that redux-persist stores. */
+export function toStorageEntries(storedState: Record<string, object>) {
+  return Object.entries(storedState).map(([sliceName, state]) => {
+    const fields = Object.entries({
+      ...state,
+      _persist: { version: 1, rehydrated: true },
+    }).map(([key, value]) => [key, JSON.stringify(value)]);
+    return {
+      name: `persist:${sliceName}`,
+      value: JSON.stringify(Object.fromEntries(fields)),
+    };
+  });
+}
