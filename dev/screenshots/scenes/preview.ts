@@ -85,10 +85,3 @@ export const showMissingMaterial: Scene = async ({ openApp, capture }) => {
   await changeLaserModel(app, 'T1-12W');
   await capture('missing-material');
 };
-
-export const showEmptyDesign: Scene = async ({ openApp, capture }) => {
-  const app = await openApp();
-  await app.tap('New design');
-  await app.tap('Preview');
-  await capture('empty');
-};

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { BurnJob } from '../../../schemas/burnJob';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { DarkColors, Spacing } from '../../theme';
+import { Colors, DarkColors, Radius, Spacing } from '../../theme';
 import { AppText, Mascot } from '../ui';
 import { describeResult } from './describeResult';
 
@@ -15,7 +15,11 @@ export function ResultSummary({ job, hasCuts }: ResultSummaryProps) {
   const { title, message } = describeResult(job, hasCuts);
   return (
     <View style={styles.summary}>
-      {job.state === 'done' && !isNarrow && <Mascot size={84} />}
+      {job.state === 'done' && !isNarrow && (
+        <View style={styles.mascot}>
+          <Mascot size={60} />
+        </View>
+      )}
       <AppText
         variant={isNarrow ? 'title' : 'display'}
         role="heading"
@@ -32,6 +36,11 @@ export function ResultSummary({ job, hasCuts }: ResultSummaryProps) {
 }
 
 const styles = StyleSheet.create({
+  mascot: {
+    padding: Spacing.sm,
+    borderRadius: Radius.pill,
+    backgroundColor: Colors.primaryTint,
+  },
   summary: {
     flexGrow: 1,
     alignItems: 'center',

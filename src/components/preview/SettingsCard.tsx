@@ -54,7 +54,8 @@ export function SettingsCard({
 
   function openTestGrid() {
     dispatch(setCurrentMaterial(preset.id));
-    navigation.navigate('MaterialTest');
+    // The grid takes over the preview subject, so this screen must not be there to go back to.
+    navigation.replace('MaterialTest');
   }
 
   return (
