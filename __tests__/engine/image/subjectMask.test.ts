@@ -66,6 +66,27 @@ it.each([
   expect(calculateIntersectionOverUnion(mask, isSubject)).toBeGreaterThan(0.97);
 });
 
+it('keeps a head that resembles the backdrop above bright clothes', async () => {
+  const isBody = createDisc(0.5, 0.68, 0.3);
+  const isHead = createDisc(0.5, 0.24, 0.09);
+  const isNeck = (u, v) => Math.abs(u - 0.5) < 0.04 && v > 0.3 && v < 0.5;
+  const getColor = (u, v) =>
+    isBody(u, v)
+      ? [235, 60, 20]
+      : isHead(u, v)
+      ? [205, 175, 150]
+      : isNeck(u, v) || u > 0.9
+      ? [20, 20, 20]
+      : [180 + 30 * u, 175, 170 - 30 * u];
+
+  const mask = await createSubjectMask(
+    createDecoder((u, v) => addTexture(getColor(u, v), u, v)),
+  );
+
+  const isPerson = (u, v) => isBody(u, v) || isHead(u, v) || isNeck(u, v);
+  expect(calculateIntersectionOverUnion(mask, isPerson)).toBeGreaterThan(0.95);
+});
+
 it('keeps every part of a logo on a plain background, and clears its holes', async () => {
   const isInk = (u, v) =>
     createDisc(0.12, 0.15, 0.04)(u, v) ||

@@ -27,7 +27,10 @@ const MIN_PART_FRACTION = 0.4;
 /** Candidates whose scores differ by this much have a say of 1 to e. */
 const VOTE_TEMPERATURE = 0.3;
 
-function sumOver(regions: number[], getValue: (region: number) => number) {
+export function sumOver(
+  regions: number[],
+  getValue: (region: number) => number,
+) {
   return regions.reduce((sum, region) => sum + getValue(region), 0);
 }
 
@@ -38,7 +41,10 @@ function measureSaliency({ regions, subjectScores }: Scene, part: number[]) {
   );
 }
 
-function listConnectedParts(regions: Regions, labels: Uint8Array): number[][] {
+export function listConnectedParts(
+  regions: Regions,
+  labels: Uint8Array,
+): number[][] {
   const isPending = labels.slice();
   const parts: number[][] = [];
   for (let seed = 0; seed < regions.count; seed++) {

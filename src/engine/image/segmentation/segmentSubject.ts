@@ -9,6 +9,7 @@ import {
   type Scene,
 } from './candidates';
 import { assignColorBins, countColors } from './colorModel';
+import { restoreHead } from './head';
 import { convertToLab } from './labImage';
 import { solveMinCut } from './minCut';
 import { createPixelEdges, scaleEdges } from './pixelGraph';
@@ -76,10 +77,11 @@ export async function segmentSubject(
     await slicer.yieldToUi(0.6 + 0.06 * candidates.length);
     candidates.push(await growCandidate(scene, threshold, slicer));
   }
-  const labels = mergeCandidates(candidates);
-  if (!labels) {
+  const votedLabels = mergeCandidates(candidates);
+  if (!votedLabels) {
     return null;
   }
+  const labels = await restoreHead(scene, votedLabels, image, slicer);
   await slicer.yieldToUi(0.9);
   const pixelLabels = await solveMinCut(
     createPixelPreferences(scene, labels, bins, image),
