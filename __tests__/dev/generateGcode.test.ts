@@ -148,6 +148,24 @@ describe('generate-gcode', () => {
     },
   );
 
+  it.each([
+    ['text', () => ['--text', 'F', '--font-id', 'dm-sans']],
+    ['an SVG', () => [writeSvg('<path d="M5 5h20v4H9v6h12v4H9v16H5z"/>')]],
+  ])(
+    'burns an F from %s with its bar at the rear and its stem at the left',
+    async (_name, getInput) => {
+      const { marks, bounds } = await runTool(...getInput());
+
+      const measureRow = y =>
+        measureBounds(marks.filter(({ to }) => to.y === y));
+      expect(measureRow(bounds.maxY).maxX).toBe(bounds.maxX);
+      expect(measureRow(bounds.minY).minX).toBe(bounds.minX);
+      expect(measureRow(bounds.minY).maxX).toBeLessThan(
+        (bounds.minX + bounds.maxX) / 2,
+      );
+    },
+  );
+
   it('fits text to a 90 mm square with a 2 mm margin', async () => {
     const { bounds } = await runTool(
       '--text',
