@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { createTemporaryDatabase } from '../../dev/backend/database';
+import { createServer } from '../../server/src/createServer';
 import { waitUntil } from '../support/waitUntil';
 import {
   createClient,
@@ -154,6 +156,23 @@ it('answers with mailUnavailable when the SMTP server is down', async () => {
 
   await instance.close();
   expectError(response, 503, 'mailUnavailable');
+});
+
+it('starts several instances at once on an empty database', async () => {
+  const database = await createTemporaryDatabase();
+  const config = { ...backend.config, databaseUrl: database.url };
+
+  const results = await Promise.allSettled(
+    [1, 2, 3].map(() => createServer(config, jest.fn())),
+  );
+
+  await Promise.all(results.map(({ value: server }) => server?.close()));
+  await database.drop();
+  expect(results.map(({ reason }) => reason)).toEqual([
+    undefined,
+    undefined,
+    undefined,
+  ]);
 });
 
 it('serves again after PostgreSQL has dropped its connections', async () => {

@@ -11,8 +11,8 @@ const LABEL_FONT_FILE = path.join(
 /** Stamps `image` so that nobody mistakes it for a model's output. */
 async function addLabel(image: Buffer): Promise<Buffer> {
   const label = {
-    text: '<span foreground="white" background="black"> PLACEHOLDER </span>',
-    font: 'DM Sans Bold 32',
+    text: '<span background="white">PLACEHOLDER</span>',
+    font: 'DM Sans Bold 48',
     fontfile: LABEL_FONT_FILE,
     rgba: true,
   };

@@ -13,7 +13,11 @@ import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ReceiptVerifier } from './billing/receipts';
 import type { ServerConfig } from './config';
 import type { ServerContext } from './context';
-import { connectDatabase, migrateDatabase } from './database/database';
+import {
+  connectDatabase,
+  migrateDatabase,
+  runWithStartupLock,
+} from './database/database';
 import { registerDesignRoutes } from './designs/designRoutes';
 import { registerThumbnailRoutes } from './designs/thumbnailRoutes';
 import { ApiError } from './http/ApiError';
@@ -96,10 +100,12 @@ export async function createServer(
   registerRoutes(server, context);
 
   try {
-    await migrateDatabase(context.database);
-    await context.queue.start();
-    await startAiWorkers(context, shutdown.signal);
-    await scheduleMaintenance(context);
+    await runWithStartupLock(context.database, async () => {
+      await migrateDatabase(context.database);
+      await context.queue.start();
+      await startAiWorkers(context, shutdown.signal);
+      await scheduleMaintenance(context);
+    });
   } catch (error) {
     await server.close();
     throw error;

@@ -1,6 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { setRequestedScreen } from '../store/slices/accountSlice';
+import { selectLaser } from '../store/slices/laserSlice';
 import type { RootStackParamList } from './routes';
 import { useAppDispatch, useAppSelector } from './store';
 
@@ -9,11 +10,13 @@ export function useAccountRedirect(
   navigationRef: NavigationContainerRef<RootStackParamList>,
 ): void {
   const dispatch = useAppDispatch();
-  const screen = useAppSelector(state => state.account.requestedScreen);
+  // A background request must never cover the Stop button of a frame, nor the Burn monitor.
+  const screen = useAppSelector(state =>
+    selectLaser(state).activity ? null : state.account.requestedScreen,
+  );
 
   useEffect(() => {
     const openScreen = () => {
-      // A background request must never cover the Pause and Stop buttons of a burn.
       const canOpen =
         navigationRef.isReady() &&
         navigationRef.getCurrentRoute()?.name !== 'BurnMonitor';

@@ -61,7 +61,11 @@ export function SavedDesignsScreen({
           )}
           actions={[
             {
-              label: t('designs.seePro'),
+              label: t(
+                access === 'unverified'
+                  ? 'account.paywall.verify'
+                  : 'designs.seePro',
+              ),
               onPress: () => navigation.navigate('Paywall'),
             },
           ]}

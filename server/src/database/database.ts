@@ -21,7 +21,19 @@ export function connectDatabase(
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
-/** Holds a lock while it runs, so instances can start together. */
+/** Lets one instance start at a time, because pg-boss deadlocks when two create a queue at once. */
+export function runWithStartupLock(
+  database: Database,
+  start: () => Promise<void>,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await sql`select pg_advisory_xact_lock(hashtext('emberfly-startup'))`.execute(
+      transaction,
+    );
+    await start();
+  });
+}
+
 export async function migrateDatabase(database: Database): Promise<void> {
   const { error } = await new Migrator({
     db: database,

@@ -66,7 +66,7 @@ function SlatePicture() {
 }
 
 /** Three finished pieces: a wooden coaster, a picture on slate and a leather patch. */
-export const ProShowcase = memo(function ProShowcase({
+export const ProShowcase = memo(function Showcase({
   width,
 }: {
   width: number;
