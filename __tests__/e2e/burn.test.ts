@@ -80,11 +80,14 @@ describe('two lines of text on wood, typed by a free user', () => {
     await startBurn(app);
     app.simulator.laser.finishMotion();
 
-    const overlap = calculateOverlap(
-      await extractMarks(previewPng, 120),
-      await extractMarks(await renderBurnPng(app.simulator.laser), 250),
-    );
-    expect(overlap).toBeGreaterThan(0.8);
+    const burnPng = await renderBurnPng(app.simulator.laser);
+    const previewMarks = await extractMarks(previewPng, 120);
+    const compareWithPreview = async png =>
+      calculateOverlap(previewMarks, await extractMarks(png, 250));
+    expect(await compareWithPreview(burnPng)).toBeGreaterThan(0.8);
+    expect(
+      await compareWithPreview(await sharp(burnPng).flop().toBuffer()),
+    ).toBeLessThan(0.4);
   });
 });
 
@@ -143,7 +146,8 @@ describe('a running burn', () => {
     const app = await openRunningBurn();
 
     app.simulator.laser.setReachable(false);
-    await app.waitForText('Pause and Stop are unavailable');
+    await waitForStatus(app, 'No link');
+    await app.waitForText("use the laser's power switch");
     expect(await getButton(app, 'Pause').count()).toBe(0);
     app.simulator.laser.setReachable(true);
 

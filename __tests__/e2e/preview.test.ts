@@ -193,7 +193,9 @@ describe('Position', () => {
   it('stops a dragged item at the edges of the bed', async () => {
     const app = await openPreviewOf(createTag());
     await app.tap('Position');
-    const map = app.page.getByRole('dialog').getByRole('img');
+    const map = app.page
+      .getByRole('dialog')
+      .getByRole('img', { name: /^Bed map/ });
     await map.tap({ trial: true });
     const { x, y, width, height } = await map.boundingBox();
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Spacing } from '../../theme';
-import { Row, Screen } from '../ui';
+import { Row, Screen, useFocusedFieldScroll } from '../ui';
 
 const MIN_STAGE_HEIGHT = 170;
 const PANEL_WIDTH = 360;
@@ -29,6 +29,7 @@ export function StageScreen({
   isDark,
 }: StageScreenProps) {
   const { width, height, isTablet } = useWindowLayout();
+  const panelRef = useFocusedFieldScroll();
   const insets = useSafeAreaInsets();
 
   if (!isTablet) {
@@ -60,6 +61,7 @@ export function StageScreen({
         <View style={styles.stage}>{stage}</View>
         <View style={styles.panel}>
           <ScrollView
+            ref={panelRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.cards, isDark && styles.centered]}
           >
