@@ -11,7 +11,7 @@ import { selectHasPro } from '../../store/slices/accountSlice';
 import { selectDraft } from '../../store/slices/editorSlice';
 import { Spacing } from '../../theme';
 import { PieceView } from '../piece/PieceView';
-import { Button, Notice, SectionHeader } from '../ui';
+import { Button, Notice, SectionHeader, useFocusedFieldScroll } from '../ui';
 import { ImportFooter, ImportPicture } from './ImportLayout';
 import { ImportSizeFields } from './ImportSizeFields';
 import { SvgColorList } from './SvgColorList';
@@ -25,6 +25,7 @@ interface SvgReviewProps {
 
 export function SvgReview({ fileName, svgImport, onConfirm }: SvgReviewProps) {
   const { t } = useTranslation();
+  const scrollRef = useFocusedFieldScroll();
   const draft = useAppSelector(selectDraft);
   const hasPro = useAppSelector(selectHasPro);
   const review = useSvgReview(svgImport, onConfirm);
@@ -50,6 +51,7 @@ export function SvgReview({ fileName, svgImport, onConfirm }: SvgReviewProps) {
   return (
     <>
       <BottomSheetScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
