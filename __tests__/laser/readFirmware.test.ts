@@ -84,6 +84,20 @@ it.each([
   expect(await readReplies({ $$: [line] })).toMatchObject(expected);
 });
 
+it.each([
+  ['LASER', { laserMode: 'on', maxS: 1000 }],
+  ['PWM', { laserMode: 'unknown', maxS: 255 }],
+])('reads a Grbl_ESP32 whose spindle type is %s', async (type, expected) => {
+  const firmware = await readReplies({
+    $I: ['[VER:1.3a.20211103:]'],
+    $$: ['$30=255.000', '$32=1'],
+    '$Laser/FullPower': ['$Laser/FullPower=1000'],
+    '$Spindle/Type': [`$Spindle/Type=${type}`],
+  });
+
+  expect(firmware).toMatchObject(expected);
+});
+
 describe('getHomePosition', () => {
   const profile = createLaserProfile('A4_400', {
     host: 'localhost',

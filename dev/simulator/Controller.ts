@@ -10,6 +10,7 @@ const MAX_FILE_LINE_LENGTH = 254;
 const CORRUPT_LINE = 'G1X?';
 const ALARM = {
   hardLimit: 1,
+  softLimit: 2,
   resetInMotion: 3,
   resetInHoming: 6,
   badJobLine: 17,
@@ -31,6 +32,7 @@ export class Controller {
   job: SdJob | null = null;
   /** After a bad line in a file, grblHAL answers all G-code with this error until an empty line. */
   repeatedErrorCode: number | null = null;
+  private isAwaitingReset = false;
   private queuedLines: Array<{ line: string; client: Client }> = [];
 
   constructor(hardware: Hardware, host: ControllerHost) {
@@ -107,6 +109,9 @@ export class Controller {
   raiseAlarm(code: number): void {
     this.halt();
     this.machine.isAlarmed = true;
+    this.isAwaitingReset =
+      this.hardware.family.isBlockedByLimitAlarm &&
+      (code === ALARM.hardLimit || code === ALARM.softLimit);
     this.host.broadcast.sendLines(`ALARM:${code}`);
   }
 
@@ -138,7 +143,9 @@ export class Controller {
     }
     this.halt();
     this.machine.resetModalState();
+    this.machine.checkDoor();
     this.repeatedErrorCode = null;
+    this.isAwaitingReset = false;
     this.statusReporter.restartCadence();
     this.host.broadcast.sendLines('', family.banner);
     if (this.machine.isAlarmed) {
@@ -151,7 +158,7 @@ export class Controller {
   }
 
   private feedMachine(): void {
-    while (this.machine.isReadyForLine) {
+    while (this.machine.isReadyForLine && !this.isAwaitingReset) {
       const { job } = this;
       if (job?.isFileOpen) {
         if (job.stalledUntilMs > 0 && Date.now() < job.stalledUntilMs) {

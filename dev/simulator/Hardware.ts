@@ -12,6 +12,9 @@ export class Hardware {
   readonly records = createRecords();
   /** In mm from the bed's front-left corner. The firmware cannot read it. */
   headPosition: Point;
+  isDoorOpen = false;
+  /** Stays zero unless the family stores `G92`. */
+  storedG92Offset: Point = { x: 0, y: 0 };
 
   constructor(options: Partial<LaserOptions>) {
     this.options = { ...DEFAULT_OPTIONS, ...options };

@@ -17,6 +17,7 @@ export type MachineState =
   | 'Home'
   | 'Hold:0'
   | 'Hold:1'
+  | 'Door:1'
   | 'Alarm';
 
 const HOMING_SPEED_MM_PER_S = 50;
@@ -33,8 +34,9 @@ interface PendingLine {
 /** Executes instructions in order, and holds the state that the status report shows. */
 export class Machine {
   readonly planner: Planner;
-  modalState: ModalState = createModalState(ORIGIN);
+  modalState: ModalState;
   isAlarmed: boolean;
+  isHomed = false;
   private readonly hardware: Hardware;
   private pendingLine: PendingLine | null = null;
   /** A dwell or a homing cycle. */
@@ -49,6 +51,7 @@ export class Machine {
   constructor(hardware: Hardware) {
     this.hardware = hardware;
     this.planner = new Planner(hardware);
+    this.modalState = createModalState(ORIGIN, hardware.storedG92Offset);
     this.isAlarmed = hardware.options.isLockedAtPowerOn;
   }
 
@@ -62,7 +65,10 @@ export class Machine {
     if (this.hold) {
       const isSettled =
         this.planner.speedMmPerS === 0 && Date.now() >= this.hold.settledAtMs;
-      return isSettled ? 'Hold:0' : 'Hold:1';
+      if (!isSettled) {
+        return 'Hold:1';
+      }
+      return this.hardware.isDoorOpen ? 'Door:1' : 'Hold:0';
     }
     if (this.planner.isEmpty) {
       return 'Idle';
@@ -148,6 +154,12 @@ export class Machine {
     }
   }
 
+  checkDoor(): void {
+    if (this.hardware.isDoorOpen) {
+      this.holdFeed();
+    }
+  }
+
   resumeCycle(): void {
     if (this.state === 'Hold:0') {
       this.hold = null;
@@ -181,10 +193,9 @@ export class Machine {
   }
 
   resetModalState(): void {
-    const { position, g92Offset } = this.modalState;
     this.modalState = createModalState(
-      position,
-      this.hardware.family.isG92KeptOnReset ? g92Offset : ORIGIN,
+      this.modalState.position,
+      this.hardware.storedG92Offset,
     );
   }
 
@@ -205,6 +216,7 @@ export class Machine {
         this.planner.setMachinePosition(ORIGIN);
         this.modalState = { ...this.modalState, position: ORIGIN };
         this.isAlarmed = false;
+        this.isHomed = true;
         onDone();
       },
     };
@@ -236,6 +248,9 @@ export class Machine {
       }
       line.isApplied = true;
       this.modalState = state;
+      if (this.hardware.family.isG92Stored) {
+        this.hardware.storedG92Offset = state.g92Offset;
+      }
       this.hardware.options.workOffset =
         workOffset ?? this.hardware.options.workOffset;
     }

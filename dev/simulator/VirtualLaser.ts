@@ -202,6 +202,12 @@ export class VirtualLaser {
     this.useController(controller => controller.receiveLine(line, PANEL));
   }
 
+  /** Opening it holds the laser, also with nothing running, until it is closed and `~` is sent. */
+  setDoorOpen(isOpen: boolean): void {
+    this.hardware.isDoorOpen = isOpen;
+    this.useController(({ machine }) => machine.checkDoor());
+  }
+
   startJobFromPanel(fileName: string, text: string): void {
     this.card.writeFile(fileName, text);
     this.useController(controller => runFile(controller, fileName, PANEL));

@@ -90,6 +90,11 @@ function executeImmediateCommand(
     ];
   }
   if (command === '$X') {
+    const { isLockedAtPowerOn, homingCorner } = hardware.options;
+    const isHomingDue = isLockedAtPowerOn && homingCorner && !machine.isHomed;
+    if (isHomingDue && hardware.family.requiresHomingToUnlock) {
+      throw new GrblError(ERROR.homingRequired);
+    }
     const messages = machine.isAlarmed ? ['[MSG:Caution: Unlocked]'] : [];
     machine.isAlarmed = false;
     return [...messages, 'ok'];

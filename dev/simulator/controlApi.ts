@@ -29,6 +29,7 @@ const ARGUMENT_SCHEMAS = {
   moveHeadByHand: z.tuple([pointSchema]),
   sendUnsolicitedLine: z.tuple([z.string()]),
   runLineFromPanel: z.tuple([z.string()]),
+  setDoorOpen: z.tuple([z.boolean()]),
   startJobFromPanel: z.tuple([z.string(), z.string()]),
   advanceMotion: z.tuple([z.number()]),
   finishMotion: z.tuple([]),

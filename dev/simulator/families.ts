@@ -15,7 +15,12 @@ export interface Family {
   /** CRLF counts as two line ends. */
   isCarriageReturnALineEnd: boolean;
   isUnlockedAfterReset: boolean;
-  isG92KeptOnReset: boolean;
+  /** `G92` is stored, so it outlives a reset and a power cycle. */
+  isG92Stored: boolean;
+  /** After `ALARM:1` or `ALARM:2`, no line is read until a reset. */
+  isBlockedByLimitAlarm: boolean;
+  /** A laser that starts up locked and can home refuses `$X` until it has homed. */
+  requiresHomingToUnlock: boolean;
 
   /** The old ESP32 web server: no charset, no chunked body, no third part header. */
   hasStrictMultipart: boolean;
@@ -73,7 +78,9 @@ const GRBL_ESP32: Family = {
   hasFullPowerSetting: true,
   isCarriageReturnALineEnd: true,
   isUnlockedAfterReset: false,
-  isG92KeptOnReset: false,
+  isG92Stored: false,
+  isBlockedByLimitAlarm: true,
+  requiresHomingToUnlock: false,
   hasStrictMultipart: true,
   uploadSizeSource: 'field',
   isMismatchedUploadKept: false,
@@ -119,6 +126,7 @@ const FLUIDNC_3: Family = {
   isFirmwareInfoRefusedInMotion: true,
   secondClient: 'accepted',
   areSettingsReadOnly: true,
+  isBlockedByLimitAlarm: false,
   hasFullPowerSetting: false,
   isCarriageReturnALineEnd: false,
   hasStrictMultipart: false,
@@ -151,6 +159,7 @@ export const FAMILIES: Record<FamilyId, Family> = {
     ],
     firmwareInfo: formatFirmwareInfo('1.1 (2022042101)'),
     isUnlockedAfterReset: true,
+    isBlockedByLimitAlarm: false,
     listedNamePattern: /\.(nc|gc|gcode)$/i,
     endMessage: 'SD Print Finish!',
     isJobEndedByLineInIdle: true,
@@ -184,7 +193,9 @@ export const FAMILIES: Record<FamilyId, Family> = {
     secondClient: 'refused',
     hasFullPowerSetting: false,
     isCarriageReturnALineEnd: false,
-    isG92KeptOnReset: true,
+    isG92Stored: true,
+    isBlockedByLimitAlarm: false,
+    requiresHomingToUnlock: true,
     hasStrictMultipart: false,
     uploadSizeSource: 'none',
     isTcpBlockedByUpload: false,

@@ -28,6 +28,7 @@ export const ERROR = {
   invalidTarget: 33,
   missingArcCenter: 35,
   unusedWord: 36,
+  homingRequired: 46,
   readOnlySetting: 162,
 } as const;
 

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Command, InvalidArgumentError } from 'commander';
 import { isJobActive, type JobRecord } from '../../schemas/burnJob';
 import { createRangeSchema } from '../../schemas/common';
@@ -9,6 +7,7 @@ import { createLaserProfile } from '../../src/catalog/laserModels';
 import { AppError, hasErrorCode } from '../../src/errors/AppError';
 import { stopLaser } from '../../src/laser/jobControl';
 import { LaserSession } from '../../src/laser/LaserSession';
+import { disableBeam } from '../../src/laser/motion';
 import { prepareToFire, setOriginAtHead } from '../../src/laser/positioning';
 import { runProcedure } from '../../src/laser/readiness';
 import { sendJob } from '../../src/laser/sendJob';
@@ -18,11 +17,18 @@ import {
   describeFailure,
 } from '../../src/localization/describeError';
 import { createNodeLaserTransport } from '../standIns/nodeLaserTransport';
+import { listWordValues, readGcodeFile } from './gcodeFile';
 import { describeToolError, UsageError } from './UsageError';
 
 /** The app reconnects until the user gives up; a command has to end by itself. */
 const RECONNECT_TIMEOUT_MS = 20000;
 const FOLLOW_INTERVAL_MS = 100;
+
+/**
+ * Set with the beam off before the run. Without an estimate, a file that ends before its first mark
+ * differs from a finished one only in that this value is still in effect.
+ */
+const UNUSED_POWER_S = 1;
 
 interface CommandOptions {
   host: string;
@@ -44,25 +50,6 @@ function parsePort(text: string): number {
   return data;
 }
 
-/** Returns the file as UTF-8 without a byte order mark, which the firmware would read as commands. */
-async function readGcode(path: string): Promise<Buffer> {
-  const bytes = await readFile(path).catch((error: Error) => {
-    throw new UsageError(`Couldn't read ${path}: ${error.message}`);
-  });
-  const text = legacyHookDecode(bytes);
-  if (text.trim() === '' || text.includes('\0')) {
-    throw new UsageError(`${path} holds no G-code.`);
-  }
-  // Grbl_ESP32 can drop a last line that has no line end.
-  return Buffer.from(text.endsWith('\n') ? text : `${text}\n`);
-}
-
-function endsWithBeamOff(gcode: string): boolean {
-  const code = gcode.replace(/\(.*?\)|;.*/g, '');
-  const beamCommands = code.match(/M0*[345](?!\d)/gi);
-  return beamCommands?.at(-1)?.endsWith('5') ?? false;
-}
-
 class JobRunner {
   private firmware: LaserFirmware | null = null;
   private record: JobRecord | null = null;
@@ -70,13 +57,13 @@ class JobRunner {
   private stopRequest: Promise<Outcome | null> | null = null;
   private readonly session: LaserSession;
 
-  constructor(private readonly gcode: Buffer, options: CommandOptions) {
+  constructor(private readonly gcode: string, options: CommandOptions) {
     const { host, httpPort: port, tcpPort } = options;
     const profile = createLaserProfile('GENERIC', { host, port, tcpPort });
     this.session = new LaserSession({
       // The user names the laser, so any host is allowed.
       transport: createNodeLaserTransport(
-        async () => gcode,
+        async () => Buffer.from(gcode),
         () => {},
       ),
       network: { prepareRoute: async () => {}, isAccessDenied: () => false },
@@ -88,10 +75,15 @@ class JobRunner {
     });
   }
 
+  /** A Stop that fails is repeated by `followJob` for as long as the job is active. */
   requestStop(): void {
-    this.stopRequest ??= stopLaser(this.session).then(
+    this.stopRequest = stopLaser(this.session).then(
       () => null,
-      error => ({ state: 'error', errorMessage: describeError(error) }),
+      error => {
+        const errorMessage = describeError(error);
+        console.error(errorMessage);
+        return { state: 'error', errorMessage };
+      },
     );
   }
 
@@ -123,7 +115,7 @@ class JobRunner {
   private setRecord(record: JobRecord): void {
     this.record = record;
     const line = `${record.state} ${Math.floor(record.progress_pct)}%`;
-    if (line !== this.lastProgressLine) {
+    if (isJobActive(record.state) && line !== this.lastProgressLine) {
       this.lastProgressLine = line;
       console.log(line);
     }
@@ -139,6 +131,22 @@ class JobRunner {
       }
       await setOriginAtHead(this.session);
     }
+    await runProcedure(this.session, 'checking', async context => {
+      await disableBeam(context);
+      await context.link.sendQuery(`S${UNUSED_POWER_S}`, context.signal);
+    });
+  }
+
+  private async assertPowerWasSet(): Promise<void> {
+    const lastS = listWordValues(this.gcode, 'S').at(-1) ?? UNUSED_POWER_S;
+    const lines = await runProcedure(this.session, 'checking', ({ link }) =>
+      link.sendQuery('$G'),
+    );
+    const modalLine = lines.find(line => line.startsWith('[GC:')) ?? '';
+    const [modalS] = listWordValues(modalLine, 'S');
+    if (modalS === UNUSED_POWER_S && Math.abs(lastS - modalS) >= 1) {
+      throw new AppError('jobStoppedEarly');
+    }
   }
 
   private sendFile(): Promise<void> {
@@ -149,9 +157,8 @@ class JobRunner {
       onJobCreated: record => this.setRecord(record),
       buildFile: async () => ({
         filePath: 'job.nc',
-        byteCount: this.gcode.length,
+        byteCount: Buffer.byteLength(this.gcode),
         timeline: null,
-        endsWithBeamOff: endsWithBeamOff(this.gcode.toString()),
       }),
       ownFileNames: [],
       onOwnFileNamesChange: () => {},
@@ -170,11 +177,11 @@ class JobRunner {
       activities.isStopping
     ) {
       const failedStop = await this.stopRequest;
-      if (failedStop) {
-        return failedStop;
-      }
       if (connection.link) {
         lastConnectedMs = Date.now();
+        if (failedStop) {
+          this.requestStop();
+        }
       } else if (Date.now() - lastConnectedMs > RECONNECT_TIMEOUT_MS) {
         throw new AppError('laserLinkLost');
       }
@@ -183,6 +190,7 @@ class JobRunner {
 
     const { state, failure, fileName } = this.record;
     if (state === 'done') {
+      await this.assertPowerWasSet();
       // The tool keeps no list of its files for a later run to delete.
       await connection.link?.http.deleteFile(fileName).catch(() => {});
     }
@@ -199,9 +207,11 @@ async function runCommand(
       'Nothing was sent. Put on eye protection, move the head to the front-left corner unless the laser homes, stay with the laser, and add --confirm.',
     );
   }
-  const runner = new JobRunner(await readGcode(path), options);
-  process.on('SIGINT', () => runner.requestStop());
-  process.on('SIGTERM', () => runner.requestStop());
+  const runner = new JobRunner(await readGcodeFile(path), options);
+  // SIGHUP is a closed terminal, after which nobody could press Ctrl-C.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => runner.requestStop());
+  }
   return runner.runJob();
 }
 

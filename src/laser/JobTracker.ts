@@ -49,10 +49,7 @@ export class JobTracker {
   private firstIdleAtMs: number | null = null;
   private feedFactor = 1;
 
-  constructor(
-    public record: JobRecord,
-    private readonly endsWithBeamOff = true,
-  ) {}
+  constructor(public record: JobRecord) {}
 
   markGap(): void {
     this.hasGap = true;
@@ -177,10 +174,8 @@ export class JobTracker {
       timeline && isTooEarlyToEnd(timeline, gcodeBytes, timelineSeconds);
     if (isTooEarly || !this.isAtEndPoint(status)) {
       this.endJob('error', STOPPED_EARLY);
-    } else if (this.endsWithBeamOff) {
-      this.isAwaitingModalState = true;
     } else {
-      this.record = completeJob(this.record);
+      this.isAwaitingModalState = true;
     }
   }
 

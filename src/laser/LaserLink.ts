@@ -17,6 +17,8 @@ import { runWithTimeout, waitForDuration } from './timeouts';
 import type { LaserTransport } from './transport';
 
 const BANNER_TIMEOUT_MS = 2000;
+/** The list command mounts the card and walks every directory on it. */
+const LIST_TIMEOUT_MS = 20000;
 const FAST_POLL_INTERVAL_MS = 100;
 
 export type Endpoint = Pick<LaserProfile, 'host' | 'port' | 'tcpPort'>;
@@ -129,8 +131,12 @@ export class LaserLink {
   }
 
   /** Sends a command that the firmware may not know. Returns no lines when it is refused. */
-  async sendQuery(command: string, signal?: AbortSignal): Promise<string[]> {
-    const reply = await this.exchangeText([command], { signal });
+  async sendQuery(
+    command: string,
+    signal?: AbortSignal,
+    timeoutMs?: number,
+  ): Promise<string[]> {
+    const reply = await this.exchangeText([command], { signal, timeoutMs });
     return reply.refusal ? [] : reply.textLines;
   }
 
@@ -150,6 +156,7 @@ export class LaserLink {
       const lines = await this.sendQuery(
         this.family.listCommand,
         options.signal,
+        LIST_TIMEOUT_MS,
       );
       const listedByteCount = findListedByteCount(lines, fileName);
       if (listedByteCount !== null) {
@@ -181,13 +188,22 @@ export class LaserLink {
     this.channel.sendRealtime('cycleStart');
   }
 
-  /** Waits for the banner, because a line sent before it is discarded. FluidNC's can be configured away. */
-  async resetController(): Promise<void> {
+  /**
+   * Waits for the banner, because a line sent before it is discarded. Resolves false without one, which
+   * is no failure: FluidNC's can be configured away.
+   */
+  async resetController(): Promise<boolean> {
     const banner = this.channel.waitForLine(({ kind }) => kind === 'banner', {
       timeoutMs: BANNER_TIMEOUT_MS,
     });
     this.channel.sendRealtime('softReset');
-    await banner.catch(() => this.channel.abandonPendingCommand());
+    try {
+      await banner;
+      return true;
+    } catch {
+      this.channel.abandonPendingCommand();
+      return false;
+    }
   }
 
   private async exchangeText(

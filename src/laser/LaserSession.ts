@@ -192,7 +192,9 @@ export class LaserSession {
       !this.tracker &&
       !this.activities.isStopping &&
       (this.activities.isMoving ? status.sdJob !== null : hasJob(status));
-    if (isForeign || isLocked(status)) {
+    // A hold without a file, as from an open lid between two burns, has moved nothing.
+    const isOnlyHeld = isHeld(status) && !status.sdJob;
+    if ((isForeign && !isOnlyHeld) || isLocked(status)) {
       this.origin.setOffset(null);
     }
     this.origin.handleStatus(status);

@@ -9,6 +9,18 @@ import {
   type LaserStatus,
 } from './laserStatus';
 
+/**
+ * A laser that cannot home usually has its origin at machine zero, where a restart changes neither the
+ * position nor the offset. So the origin is set this far along X: less than a motor step, but visible
+ * in the reported offset, also in inches, until a restart clears it.
+ */
+export const RESTART_MARKER_MM = 0.004;
+
+function hasRestartMarker(offset: Point): boolean {
+  const differenceMm = Math.abs(Math.abs(offset.x) - RESTART_MARKER_MM);
+  return differenceMm < RESTART_MARKER_MM / 2;
+}
+
 /** Converts bed coordinates to work coordinates, and back. */
 export function mirrorReversedAxes(
   { x, y }: Point,
@@ -81,27 +93,39 @@ export class Origin {
     }
   }
 
+  /** Rounded to 0.01 mm, which keeps the restart marker out of jogs and placements. */
   getWorkPosition(status: LaserStatus): Point | null {
-    return this.workOffset && getWorkPosition(status, this.workOffset);
+    const position =
+      this.workOffset && getWorkPosition(status, this.workOffset);
+    // Adding 0 turns -0 into 0.
+    const round = (valueMm: number) => Math.round(valueMm * 100) / 100 + 0;
+    return position && { x: round(position.x), y: round(position.y) };
   }
 
   /**
-   * A restart zeroes the machine position and a reset clears the offset, so finding both unchanged
-   * rules them out. A head at machine zero proves nothing: it may have been moved while switched off.
+   * A restart zeroes the machine position, so a head at machine zero needs the marker as proof: it may
+   * have been moved while switched off. The head must be where it was, or at X0 Y0, where a job ends.
    */
   private verifyAfterGap(status: LaserStatus, offset: Point): void {
     const { machinePosition, workOffset } = status;
-    const isPositionProof =
-      isSamePosition(machinePosition, this.machinePosition) &&
-      !isSamePosition(machinePosition, ZERO_POINT);
+    const isPositionExpected =
+      isSamePosition(machinePosition, this.machinePosition) ||
+      isSamePosition(machinePosition, offset);
     this.unverifiedReportCount += 1;
     const isOffsetOverdue =
       this.unverifiedReportCount >= MAX_WORK_OFFSET_REPORT_COUNT;
-    if ((machinePosition && !isPositionProof) || isOffsetOverdue) {
+    if ((machinePosition && !isPositionExpected) || isOffsetOverdue) {
       this.setOffset(null);
     } else if (workOffset) {
-      const isUnchanged = isPositionProof && isSamePosition(workOffset, offset);
-      this.setOffset(isUnchanged ? offset : null);
+      const isRestartRuledOut =
+        !isSamePosition(machinePosition, ZERO_POINT) ||
+        (hasRestartMarker(offset) && hasRestartMarker(workOffset));
+      const isValid =
+        isPositionExpected &&
+        isRestartRuledOut &&
+        isSamePosition(workOffset, offset);
+      this.setOffset(isValid ? offset : null);
+      this.machinePosition = machinePosition;
     }
   }
 }

@@ -8,14 +8,16 @@ export interface FirmwareFamily {
   listCommand: string;
   /** Selects the meaning of the error and alarm numbers that differ. */
   codeDialect: 'esp32' | 'fluidNc' | 'grblHal' | null;
-  /** Where set, this setting scales the power in place of `$30`. */
-  fullPowerSetting: string | null;
+  /** `$Spindle/Type` decides whether `$32` has any effect and which setting scales the power. */
+  hasSpindleType: boolean;
   /** Settings come from a configuration file: `$32` is read-only and `$/path` reads the rest. */
   hasConfigFile: boolean;
   /** A job stops when its socket closes, unless `/command` was requested before the start. */
   stopsJobOnDisconnect: boolean;
   /** After an error every G-code line repeats it, until an empty line is sent. */
   repeatsLastError: boolean;
+  /** False where `G92` is, or may be, stored across a restart. */
+  clearsOffsetOnRestart: boolean;
   defaultPlannerBlockCount: number;
 }
 
@@ -24,17 +26,18 @@ const MKS: FirmwareFamily = {
   runCommand: '$SD/Run=',
   listCommand: '$SD/List',
   codeDialect: 'esp32',
-  fullPowerSetting: 'Laser/FullPower',
+  hasSpindleType: true,
   hasConfigFile: false,
   stopsJobOnDisconnect: false,
   repeatsLastError: false,
+  clearsOffsetOnRestart: true,
   defaultPlannerBlockCount: 16,
 };
 
 const FLUID_NC: Omit<FirmwareFamily, 'name'> = {
   ...MKS,
   codeDialect: 'fluidNc',
-  fullPowerSetting: null,
+  hasSpindleType: false,
   hasConfigFile: true,
 };
 
@@ -48,13 +51,19 @@ export const FIRMWARE_FAMILIES: Record<FirmwareFamilyId, FirmwareFamily> = {
     runCommand: '$F=',
     listCommand: '$F',
     codeDialect: 'grblHal',
-    fullPowerSetting: null,
+    hasSpindleType: false,
     hasConfigFile: false,
     stopsJobOnDisconnect: true,
     repeatsLastError: true,
+    clearsOffsetOnRestart: false,
     defaultPlannerBlockCount: 100,
   },
-  unknown: { ...MKS, name: 'GRBL', codeDialect: null },
+  unknown: {
+    ...MKS,
+    name: 'GRBL',
+    codeDialect: null,
+    clearsOffsetOnRestart: false,
+  },
 };
 
 /** The first match wins: MKS is a fork of Grbl_ESP32 and prints its markers too. */

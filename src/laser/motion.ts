@@ -82,7 +82,14 @@ export async function runMotion(
   sendMoves: () => Promise<void>,
 ): Promise<void> {
   const { session, signal } = context;
-  await disableBeam(context);
+  // A system prompt lets the user leave the app between a tap and its procedure.
+  if (!session.connection.isInForeground) {
+    throw new AppError('appLeftForeground');
+  }
+  // A controller that stays locked until it has homed refuses `M5`; it has just been reset instead.
+  if (step !== 'homing' || !session.state.alarm) {
+    await disableBeam(context);
+  }
   session.activities.setStep(step);
   try {
     await sendMoves();

@@ -13,7 +13,11 @@ import {
   runMotion,
   waitForArrival,
 } from './motion';
-import { getHomePosition, mirrorReversedAxes } from './Origin';
+import {
+  getHomePosition,
+  mirrorReversedAxes,
+  RESTART_MARKER_MM,
+} from './Origin';
 import {
   assertAtRest,
   assertLaserMode,
@@ -27,7 +31,7 @@ import {
 const JOG_FEED_MM_PER_MIN = 3000;
 const AXIS_TEST_DISTANCE_MM = 10;
 
-/** Declares where on the bed the head is. `G92` is cleared by a reset; `G10` would outlive this session. */
+/** Declares where on the bed the head is. `G10` would overwrite the user's stored offset, and `G92` does not. */
 async function declareHeadPosition(
   context: LaserContext,
   bedPosition: Point,
@@ -65,13 +69,22 @@ async function clearLock(context: LaserContext): Promise<void> {
   }
 }
 
+/** grblHAL can refuse `$X` until it has homed, so a refusal is left for `$H` to resolve. */
+async function prepareToHome(context: LaserContext): Promise<void> {
+  const { session, link, signal } = context;
+  if (session.state.alarm) {
+    await link.resetController();
+    await link.sendQuery('$X', signal);
+    await assertAtRest(context);
+  }
+}
+
 async function runHoming(
   context: LaserContext,
   firmware: LaserFirmware,
 ): Promise<void> {
   const { session, link, signal } = context;
   session.clearOrigin();
-  await clearLock(context);
   await runMotion(context, 'homing', async () => {
     await session.connection.suspendPolling(() =>
       link.sendCommands(['$H'], { timeoutMs: MOTION_TIMEOUT_MS, signal }),
@@ -97,6 +110,7 @@ export async function prepareToFire(
   const { alarm } = session.state;
   const canHomeNow = firmware.canHome && (!alarm || isStartupLock(alarm));
   if (!session.origin.workOffset && canHomeNow) {
+    await prepareToHome(context);
     await runHoming(context, firmware);
   }
   assertUnlocked(context);
@@ -106,7 +120,7 @@ export async function prepareToFire(
 
 export function homeLaser(session: LaserSession): Promise<void> {
   return runProcedure(session, 'homing', async context => {
-    await clearLock(context);
+    await prepareToHome(context);
     await runHoming(context, await refreshFirmware(context));
   });
 }
@@ -123,9 +137,14 @@ export function setOriginAtHead(session: LaserSession): Promise<void> {
   return runProcedure(session, 'checking', async context => {
     assertUnlocked(context);
     // The report units must be known before a position is read.
-    await refreshFirmware(context);
+    const { canHome } = await refreshFirmware(context);
     await disableBeam(context);
-    await declareHeadPosition(context, ZERO_POINT);
+    // A laser that homes can have soft limits, which the marker would cross.
+    const hasMarker = !canHome && session.family.clearsOffsetOnRestart;
+    await declareHeadPosition(context, {
+      x: hasMarker ? RESTART_MARKER_MM : 0,
+      y: 0,
+    });
   });
 }
 

@@ -39,6 +39,24 @@ async function readNamedSetting(
   return parseDecimal(line?.match(/[= ]([\d.]+)(=[\d.]+%)?$/)?.[1]);
 }
 
+/**
+ * Grbl_ESP32 has `$Laser/FullPower` and `$32` whatever its spindle type, but obeys them only for the
+ * type `LASER`. A firmware that reports no type is taken to obey them.
+ */
+async function readSpindle(
+  query: Query,
+): Promise<{ fullPower: number | null; mayIgnoreLaserMode: boolean }> {
+  const fullPower = await readNamedSetting(query, 'Laser/FullPower');
+  const typeLines = fullPower === null ? [] : await query('$Spindle/Type');
+  const isOtherType = typeLines.some(line =>
+    /^\$Spindle\/Type=(?!LASER)/i.test(line),
+  );
+  return {
+    fullPower: isOtherType ? null : fullPower,
+    mayIgnoreLaserMode: isOtherType,
+  };
+}
+
 function toPositive(value: number | null | undefined): number | null {
   return value && value > 0 ? value : null;
 }
@@ -77,17 +95,17 @@ export async function readFirmware(query: Query): Promise<LaserFirmware> {
       }
     }
   }
-  const fullPower = family.fullPowerSetting
-    ? await readNamedSetting(query, family.fullPowerSetting)
-    : null;
+  const spindle = family.hasSpindleType ? await readSpindle(query) : null;
+  const laserMode = getLaserMode(settings);
   const blockCount = parseDecimal(buildInfo.match(/\[OPT:[^,\]]*,(\d+)/)?.[1]);
   const directionMask = settings.get('23') ?? null;
 
   return {
     familyId,
     version: buildInfo.match(/\[VER:([^:\]]*)/)?.[1].trim() ?? '',
-    laserMode: getLaserMode(settings),
-    maxS: toPositive(fullPower) ?? toPositive(settings.get('30')),
+    laserMode:
+      laserMode === 'on' && spindle?.mayIgnoreLaserMode ? 'unknown' : laserMode,
+    maxS: toPositive(spindle?.fullPower) ?? toPositive(settings.get('30')),
     maxFeedMmPerMin: getAxisValues(settings, 110),
     accelerationMmPerS2: getAxisValues(settings, 120),
     travelMm: getAxisValues(settings, 130),

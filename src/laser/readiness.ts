@@ -1,6 +1,6 @@
 import type { LaserFirmware } from '../../schemas/laserFirmware';
 import { throwIfAborted } from '../engine/task';
-import { AppError } from '../errors/AppError';
+import { AppError, hasErrorCode } from '../errors/AppError';
 import { LOCKED_FAILURE } from './firmwareCodes';
 import type { LaserLink } from './LaserLink';
 import type { LaserSession } from './LaserSession';
@@ -62,11 +62,10 @@ export function assertOrigin({ session }: LaserContext): void {
 }
 
 /** Reads the settings again, since another client or the laser's own screen can change them. */
-export async function refreshFirmware({
-  session,
-  link,
-  signal,
-}: LaserContext): Promise<LaserFirmware> {
+export async function refreshFirmware(
+  context: LaserContext,
+): Promise<LaserFirmware> {
+  const { session, link, signal } = context;
   const { state } = await link.getStatus(signal);
   // These states refuse the queries, which would read as a laser without settings.
   if (state === 'Sleep' || state === 'Check') {
@@ -74,7 +73,13 @@ export async function refreshFirmware({
   }
   const firmware = await readFirmware(command =>
     link.sendQuery(command, signal),
-  );
+  ).catch(error => {
+    // After a limit alarm Grbl_ESP32 answers only `?` until it is reset, which Unlock and Home do.
+    if (hasErrorCode(error, 'laserNotFound')) {
+      assertUnlocked(context);
+    }
+    throw error;
+  });
   session.options.setFirmware(firmware);
   return firmware;
 }
@@ -107,7 +112,7 @@ export function enableLaserMode(session: LaserSession): Promise<void> {
   return runProcedure(session, 'checking', async context => {
     await context.link.sendQuery('$32=1', context.signal);
     const { laserMode } = await refreshFirmware(context);
-    if (laserMode !== 'on') {
+    if (laserMode === 'off') {
       throw new AppError('laserModeReadOnly');
     }
   });

@@ -20,13 +20,12 @@ import {
 /** The first second's rate is that of the OS buffers, not of the laser. */
 const MIN_RATE_SAMPLE_MS = 1000;
 
+/** The file must end at X0 Y0 with the beam off, which is the evidence of its completion. */
 export interface BuiltFile {
   /** Relative to the app's data directory. */
   filePath: string;
   byteCount: number;
   timeline: JobTimeline | null;
-  /** True when the file's last beam command is `M5`, which is then evidence of its completion. */
-  endsWithBeamOff: boolean;
 }
 
 export interface JobSource {
@@ -146,11 +145,10 @@ export function sendJob(
     const { link, signal } = context;
     const firmware = await prepareToFire(context);
     session.activities.setStep('sending');
-    const { filePath, byteCount, timeline, endsWithBeamOff } =
-      await source.buildFile(
-        createMachine(session.options.getProfile(), firmware),
-        signal,
-      );
+    const { filePath, byteCount, timeline } = await source.buildFile(
+      createMachine(session.options.getProfile(), firmware),
+      signal,
+    );
     throwIfAborted(signal);
     updateRecord({
       state: 'uploading',
@@ -179,10 +177,7 @@ export function sendJob(
     throwIfAborted(signal);
     assertOrigin(context);
     link.runFile(fileName);
-    session.tracker = new JobTracker(
-      { ...record, measuredAtMs: Date.now() },
-      endsWithBeamOff,
-    );
+    session.tracker = new JobTracker({ ...record, measuredAtMs: Date.now() });
     link.requestStatus();
   }).catch(error =>
     updateRecord(

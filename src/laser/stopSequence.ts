@@ -1,11 +1,19 @@
 import { AppError } from '../errors/AppError';
 import type { LaserLink } from './LaserLink';
-import { hasJob, isMoving } from './laserStatus';
+import { hasJob, isMoving, type LaserStatus } from './laserStatus';
 
 const HOLD_TIMEOUT_MS = 1000;
 
 /** Covers the 500 ms for which Grbl_ESP32 blocks after an alarm. */
 const RESTART_TIMEOUT_MS = 2000;
+
+function isStopped(status: LaserStatus, hasBanner: boolean): boolean {
+  // With the lid open, a reset leads back to Door, so only the banner shows that it happened.
+  if (status.state === 'Door') {
+    return hasBanner && !status.sdJob;
+  }
+  return status.state !== 'Home' && !hasJob(status) && !isMoving(status);
+}
 
 /**
  * A reset while the head moves raises ALARM:3 and loses the position, so a hold comes first. The
@@ -23,14 +31,12 @@ export async function runStopSequence(
       { timeoutMs: HOLD_TIMEOUT_MS },
     )
     .catch(() => null);
-  await link.resetController();
+  const hasBanner = await link.resetController();
 
   const status = await link
-    .waitForStatus(
-      reported =>
-        reported.state !== 'Home' && !hasJob(reported) && !isMoving(reported),
-      { timeoutMs: RESTART_TIMEOUT_MS },
-    )
+    .waitForStatus(reported => isStopped(reported, hasBanner), {
+      timeoutMs: RESTART_TIMEOUT_MS,
+    })
     .catch(() => null);
   if (!status) {
     throw new AppError('stopUnconfirmed');

@@ -223,3 +223,23 @@ it('finishes a Stop when the phone is locked right after the tap', async () => {
 
   expect([app.job.state, app.laser.isJobActive]).toEqual(['stopped', false]);
 });
+
+it('confirms a Stop while the lid is open', async () => {
+  const app = await createBurningApp();
+  app.laser.setDoorOpen(true);
+  await advanceTime(1000);
+
+  await app.runThunk(stopLaser());
+
+  expect([app.job.state, app.laser.isJobActive]).toEqual(['stopped', false]);
+});
+
+it('refuses Resume while the lid is open', async () => {
+  const app = await createBurningApp();
+  app.laser.setDoorOpen(true);
+  await advanceTime(1000);
+
+  await expect(app.runThunk(resumeBurn())).rejects.toMatchObject({
+    code: 'doorOpen',
+  });
+});

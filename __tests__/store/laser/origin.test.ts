@@ -1,6 +1,11 @@
 import { getNextStep } from '../../../src/laser/firmwareCodes';
-import { stopLaser } from '../../../src/store/laser/burnThunks';
 import {
+  answerUnconfirmedBurn,
+  resumeBurn,
+  stopLaser,
+} from '../../../src/store/laser/burnThunks';
+import {
+  frameDesign,
   homeLaser,
   jogHead,
   prepareLaser,
@@ -10,6 +15,7 @@ import {
 import { updateLaserProfile } from '../../../src/store/laser/profileThunks';
 import {
   advanceTime,
+  BEAM_ON_FRAME,
   createConnectedApp,
   createReadyApp,
   FAMILY_IDS,
@@ -38,7 +44,75 @@ async function returnFromBackground(app, actWhileAway = () => {}) {
   await advanceTime(1000);
 }
 
+async function sleepThroughBurn(app) {
+  await app.startRunningJob();
+  app.phone.setInForeground(false);
+  await advanceTime(30000);
+  app.phone.setInForeground(true);
+  expect((await app.waitForJobEnd()).state).toBe('unconfirmed');
+  await advanceTime(1000);
+}
+
+function moveHeadWhileOff({ laser }) {
+  laser.powerOff();
+  laser.moveHeadByHand({ x: 60, y: 60 });
+  laser.powerOn();
+}
+
+describe.each(['mks', 'grblEsp32', 'fluidNc3', 'fluidNc4'])(
+  'on %s, with the origin at machine zero',
+  family => {
+    it.each([
+      {},
+      { isReportedInInches: true },
+      { isMachinePositionReported: false },
+    ])(
+      'keeps the origin while the phone is locked, with %j',
+      async reportOptions => {
+        const app = await createReadyApp({ family, ...reportOptions });
+
+        await returnFromBackground(app);
+
+        await expectSquareInPosition(app);
+      },
+    );
+
+    it('keeps the origin through a burn whose ending the phone slept through', async () => {
+      const app = await createReadyApp({ family });
+
+      await sleepThroughBurn(app);
+
+      expect(app.laserState.hasOrigin).toBe(true);
+    });
+  },
+);
+
 describe.each(FAMILY_IDS)('on %s', family => {
+  it('forgets an origin at machine zero when the laser restarted while the phone was away', async () => {
+    const app = await createReadyApp({ family });
+
+    await returnFromBackground(app, () => moveHeadWhileOff(app));
+
+    expect(app.laserState.hasOrigin).toBe(false);
+  });
+
+  it('keeps a homed origin through a burn whose ending the phone slept through', async () => {
+    const app = await createConnectedApp({ family, homingCorner: 'rearRight' });
+
+    await sleepThroughBurn(app);
+
+    expect(app.laserState.hasOrigin).toBe(true);
+  });
+
+  it('offers Unlock for a limit alarm that was raised while the phone was away', async () => {
+    const app = await createReadyApp({ family });
+    await returnFromBackground(app, () => app.laser.raiseAlarm(1));
+
+    const error = await app.runThunk(prepareLaser()).catch(thrown => thrown);
+
+    expect(getNextStep(error, false)).toBe('unlock');
+  });
+
   it('burns in position after the head is moved to the corner by hand', async () => {
     const app = await createConnectedApp({
       family,
@@ -172,7 +246,7 @@ describe('placement', () => {
     await app.runThunk(setOriginAtHead());
 
     expect(getSentText()).toBe(
-      '$I\n$$\n$Laser/FullPower\nM5\nG21 G90\nG92 X0 Y0\n',
+      '$I\n$$\n$Laser/FullPower\nM5\nG21 G90\nG92 X0.004 Y0\n',
     );
   });
 
@@ -262,14 +336,11 @@ describe('the origin is required', () => {
     await expectOriginRequired(app);
   });
 
-  it('after a gap with the head at machine zero, where a restart leaves no trace', async () => {
+  it('after a burn that the user says came out badly', async () => {
     const app = await createReadyApp();
+    await sleepThroughBurn(app);
 
-    await returnFromBackground(app, () => {
-      app.laser.powerOff();
-      app.laser.moveHeadByHand({ x: 60, y: 60 });
-      app.laser.powerOn();
-    });
+    await app.runThunk(answerUnconfirmedBurn(false));
 
     await expectOriginRequired(app);
   });
@@ -326,4 +397,26 @@ it('asks for the notification permission before the origin is set, not at the bu
   await expectSquareInPosition(app);
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the origin when the lid is opened between two burns', async () => {
+  const app = await createReadyApp();
+  app.laser.setDoorOpen(true);
+  await advanceTime(1000);
+  app.laser.setDoorOpen(false);
+
+  await app.runThunk(resumeBurn());
+
+  await expectSquareInPosition(app);
+});
+
+it('does not move the head when the user leaves the app at the permission prompt', async () => {
+  const app = await createConnectedApp({ homingCorner: 'rearRight' });
+  app.services.notifications.requestPermission = async () =>
+    app.phone.setInForeground(false);
+
+  await expect(
+    app.runThunk(frameDesign(app.createSquareDesign(), BEAM_ON_FRAME)),
+  ).rejects.toMatchObject({ code: 'appLeftForeground' });
+  expect(app.laser.headPosition).toEqual({ x: 0, y: 0 });
 });

@@ -322,3 +322,34 @@ describe('refusals', () => {
     expectNotStarted(app, 'emptyDesign');
   });
 });
+
+it('runs the job when the card takes 8 s to list its files', async () => {
+  const app = await createReadyApp();
+  const { laser } = app;
+  const listFiles = laser.card.listFiles.bind(laser.card);
+  laser.card.listFiles = () => {
+    if (laser.records.receivedLines.at(-1) === '$SD/List') {
+      laser.goSilent(8000);
+    }
+    return listFiles();
+  };
+
+  await app.sendDesign();
+
+  expect((await app.waitForJobEnd()).state).toBe('done');
+});
+
+it('shows a job whose record could not be stored as running after the app was killed', async () => {
+  const app = await createReadyApp();
+  // redux-persist logs each failed write.
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  app.shared.storage.setItem = () => Promise.reject(new Error('ENOSPC'));
+  await app.startRunningJob();
+  const { fileName } = app.job;
+
+  await app.relaunch();
+  await advanceTime(1000);
+
+  logError.mockRestore();
+  expect(app.laserState.foreignJob).toMatchObject({ fileName });
+});

@@ -50,7 +50,7 @@ export function startBurn(subject: BurnSubject): AppThunk<Promise<void>> {
           },
         );
         const timeline = { estimatedSeconds, checkpoints };
-        return { filePath, byteCount, timeline, endsWithBeamOff: true };
+        return { filePath, byteCount, timeline };
       },
       ownFileNames: getState().burn.cardFileNames,
       onOwnFileNamesChange: names => dispatch(setCardFileNames(names)),
@@ -84,12 +84,15 @@ export function abandonBurn(): AppThunk {
 export function answerUnconfirmedBurn(isComplete: boolean): AppThunk {
   return (dispatch, getState) => {
     const job = selectBurnJob(getState());
-    if (job?.state === 'unconfirmed') {
-      dispatch(
-        publishBurnJob(
-          isComplete ? completeJob(job) : { ...job, state: 'stopped' },
-        ),
-      );
+    if (job?.state !== 'unconfirmed') {
+      return;
+    }
+    if (isComplete) {
+      dispatch(publishBurnJob(completeJob(job)));
+    } else {
+      // Lost steps may be what spoiled the piece.
+      dispatch(getLaserSession()).clearOrigin();
+      dispatch(publishBurnJob({ ...job, state: 'stopped' }));
     }
   };
 }
