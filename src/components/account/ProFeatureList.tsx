@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../theme';
 import { Card, ListRow } from '../ui';
 
 const FEATURES = [
@@ -8,18 +10,24 @@ const FEATURES = [
   { key: 'saving', icon: 'bookmark-outline' },
 ] as const;
 
-export function ProFeatureList() {
+export function ProFeatureList({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Card style={isCompact && styles.compactCard}>
       {FEATURES.map(({ key, icon }) => (
         <ListRow
           key={key}
           icon={icon}
           title={t(`account.paywall.features.${key}.title`)}
-          subtitle={t(`account.paywall.features.${key}.detail`)}
+          subtitle={
+            isCompact ? undefined : t(`account.paywall.features.${key}.detail`)
+          }
         />
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  compactCard: { gap: 2, paddingVertical: Spacing.xs },
+});
