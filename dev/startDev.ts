@@ -35,7 +35,7 @@ async function startDev(): Promise<void> {
   }
   console.log('Building the preview. The first build takes a minute or two.');
   const [preview, backend] = await Promise.all([
-    startPreview(DEV_PORTS.preview),
+    startPreview(DEV_PORTS.preview, 'development'),
     startBackend(),
     startServerProcess(
       ['--import', 'tsx', 'dev/laser.fake.ts'],

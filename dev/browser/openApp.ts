@@ -96,6 +96,7 @@ export async function openApp(
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
   const previewOptions: PreviewOptions = {
+    fontScale: options.fontScale,
     phone: options.phone,
     config: {
       apiBaseUrl: UNREACHABLE_API_URL,

@@ -11,10 +11,10 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Uses the running preview that `PREVIEW_URL` names, or starts one on a free port. */
+/** Uses the running preview that `PREVIEW_URL` names, or serves the faster release bundle on a free port. */
 export async function resolvePreview(): Promise<Preview> {
   const url = process.env.PREVIEW_URL;
   return url
     ? { url, close: async () => {} }
-    : startPreview(await findFreePort());
+    : startPreview(await findFreePort(), 'release');
 }

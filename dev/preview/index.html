@@ -41,7 +41,7 @@
   <body>
     <div id="root"></div>
     <script>
-      // "/?release" loads the production bundle, for timings.
+      // "/?release" loads the production bundle, for tests and timings.
       const isDev = !new URLSearchParams(location.search).has('release');
       const script = document.createElement('script');
       script.src = `/dev/preview/index.bundle?platform=web&dev=${isDev}&minify=false`;

@@ -1,6 +1,7 @@
 import { AppRegistry, TextInput } from 'react-native';
 import { App } from '../../App';
 import { createPreviewServices } from './createPreviewServices';
+import { applyFontScale } from './fontScale';
 import { supportSvgMatrixProp } from './svgMatrixProp';
 
 // bottom-sheet calls this when an input loses focus; react-native-web has only the older name.
@@ -9,6 +10,9 @@ Object.assign(TextInput.State, {
 });
 
 supportSvgMatrixProp();
+if (window.previewOptions?.fontScale) {
+  applyFontScale(window.previewOptions.fontScale);
+}
 
 const services = createPreviewServices(window.previewOptions);
 

@@ -5,6 +5,8 @@ import type { FakePhone, FakePhoneState } from '../standIns/fakePhone';
 /** What a browser test sets before the page loads. */
 export interface PreviewOptions {
   config?: Partial<AppConfig>;
+  /** The phone's text size setting: 2 is 200%. */
+  fontScale?: number;
   phone?: Partial<FakePhoneState>;
 }
 

@@ -7,7 +7,11 @@ export interface Preview extends ServerProcess {
 }
 
 /** Starts Metro, and resolves once the bundle is built, which takes a minute or two on an empty cache. */
-export async function startPreview(port: number): Promise<Preview> {
+export async function startPreview(
+  port: number,
+  mode: 'development' | 'release',
+): Promise<Preview> {
+  const isDev = mode === 'development';
   const { close } = await startServerProcess(
     [
       'node_modules/metro/src/cli.js',
@@ -19,7 +23,7 @@ export async function startPreview(port: number): Promise<Preview> {
       '--port',
       String(port),
     ],
-    `http://${DEV_HOST}:${port}/dev/preview/index.bundle?platform=web&dev=true&minify=false`,
+    `http://${DEV_HOST}:${port}/dev/preview/index.bundle?platform=web&dev=${isDev}&minify=false`,
   );
-  return { url: `http://localhost:${port}`, close };
+  return { url: `http://localhost:${port}${isDev ? '' : '/?release'}`, close };
 }

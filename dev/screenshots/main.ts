@@ -18,12 +18,14 @@ const options = program
   .option('--scene <pattern>', 'a regular expression for "file/scene"', '')
   .option('--viewport <names...>', 'the viewports', Object.keys(VIEWPORTS))
   .option('--pixel-ratio <ratio>', 'the device pixel ratio', Number, 1)
+  .option('--font-scale <scale>', "the phone's text size: 2 is 200%", Number)
   .option('--output-directory <path>', 'where the files go', 'screenshots')
   .parse()
   .opts<{
     scene: string;
     viewport: ViewportName[];
     pixelRatio: number;
+    fontScale?: number;
     outputDirectory: string;
   }>();
 
@@ -69,6 +71,7 @@ async function runScene(
           ...appOptions,
           viewport,
           pixelRatio: options.pixelRatio,
+          fontScale: options.fontScale,
         });
         sessions.push(session);
         return session;
