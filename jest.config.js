@@ -78,6 +78,8 @@ module.exports = {
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpReactNative.ts'],
+      // The preset's own pattern leaves out .mjs.
+      transform: { '\\.mjs$': 'babel-jest' },
       moduleNameMapper: {
         '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       },

@@ -35,6 +35,17 @@ it('compiles every iOS source file', () => {
   );
 });
 
+it('names a scene delegate that exists in Info.plist', () => {
+  const [className] = listMatches(
+    readText('ios/Emberfly/Info.plist'),
+    /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+  );
+
+  expect(readText(`ios/Emberfly/${className}.swift`)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
 it('copies every font into the iOS app', () => {
   expect(
     listBuildPhaseFiles('Resources').filter(name => name.endsWith('.ttf')),

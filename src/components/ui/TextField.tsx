@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { registerPendingEdit } from './pendingEdit';
 
 interface TextFieldProps extends FieldFrameProps {
   value: string;
@@ -17,6 +18,12 @@ export function TextField({
   ...frameProps
 }: TextFieldProps) {
   const [typedText, setTypedText] = useState<string | null>(null);
+  // A press, such as on Undo, can change `value` while a phone keeps the field focused.
+  useEffect(() =>
+    typedText === null
+      ? undefined
+      : registerPendingEdit(() => setTypedText(null)),
+  );
   return (
     <FieldFrame
       value={typedText ?? value}

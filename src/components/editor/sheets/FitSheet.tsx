@@ -92,7 +92,6 @@ function FitForm({ onClose }: { onClose(): void }) {
       <CommonItemStrip
         size={size}
         onSelect={commonItem => {
-          // A focused field would go on showing what was typed.
           Keyboard.dismiss();
           setForm({
             ...createItemForm({ ...commonItem, margin_mm: 0 }),
