@@ -1,11 +1,11 @@
 import { readLatestCode } from '../../dev/backend/mailInbox';
 import {
   completeSignIn,
-  createCachedAccountState,
   requestSignInCode,
   setBackendReachable,
   signInFromHome,
 } from '../../dev/browser/accountSteps';
+import { createCachedAccountState } from '../../dev/browser/cachedAccount';
 import { openNewDesign } from '../../dev/browser/editorSteps';
 import {
   getButton,

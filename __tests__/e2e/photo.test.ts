@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createCachedAccountState } from '../../dev/browser/accountSteps';
+import { createCachedAccountState } from '../../dev/browser/cachedAccount';
 import {
   chooseMaterial,
   fitToItem,

@@ -4,7 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { createCachedAccountState } from '../../dev/browser/accountSteps';
+import { createCachedAccountState } from '../../dev/browser/cachedAccount';
 import {
   createCoaster,
   createDraftState,

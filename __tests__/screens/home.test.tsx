@@ -1,4 +1,4 @@
-import { createCachedAccountState } from '../../dev/browser/accountSteps';
+import { createCachedAccountState } from '../../dev/browser/cachedAccount';
 import { renderApp } from './support/renderApp';
 import { findControl, findText, tap } from './support/steps';
 

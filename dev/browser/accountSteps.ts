@@ -1,15 +1,8 @@
 import type { Page } from 'playwright-core';
-import { DAY_MS, TRIAL_DAY_COUNT } from '../../schemas/entitlement';
-import { createEntitlementCache } from '../../src/store/account/entitlementCache';
 import { createTemporaryDatabase } from '../backend/database';
 import { readLatestCode } from '../backend/mailInbox';
 import { startDevBackend, type DevBackend } from '../backend/startDevBackend';
 import type { AppSession } from './openApp';
-
-const CACHED_USER = {
-  id: '5b1f0c1e-7a53-4c0a-9d4e-2f6a8b3c9d10',
-  email: 'cached@emberfly.test',
-};
 
 /** Starts the real backend on ephemeral ports and a database that `close` drops. */
 export async function startTemporaryBackend(
@@ -23,31 +16,6 @@ export async function startTemporaryBackend(
     previewOrigin: previewUrl && new URL(previewUrl).origin,
   });
   return { ...backend, close: () => backend.close().then(database.drop) };
-}
-
-/** The `storedState` of a user whose entitlement was cached `ageDays` ago. It needs no backend. */
-export function createCachedAccountState(
-  status: 'trial' | 'pro' = 'pro',
-  ageDays = 0,
-) {
-  const verifiedMs = Date.now() - ageDays * DAY_MS;
-  const verifiedAt = new Date(verifiedMs).toISOString();
-  const trialEndsAt = new Date(verifiedMs + TRIAL_DAY_COUNT * DAY_MS);
-  const entitlement = {
-    userId: CACHED_USER.id,
-    status,
-    trialStartedAt: verifiedAt,
-    trialEndsAt: trialEndsAt.toISOString(),
-    purchaseId: status === 'pro' ? 'cached-purchase' : null,
-    verifiedAt,
-  };
-  return {
-    account: {
-      user: CACHED_USER,
-      isSessionExpired: false,
-      cache: createEntitlementCache(entitlement, verifiedMs),
-    },
-  };
 }
 
 /** From the Sign-in screen, asks for a code. Returns it. */

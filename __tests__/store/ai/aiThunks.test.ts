@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { createCachedAccountState } from '../../../dev/browser/accountSteps';
+import { createCachedAccountState } from '../../../dev/browser/cachedAccount';
 import { getHttpClient } from '../../../src/store/account/backendAccess';
 import {
   checkAiAvailability,

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createCachedAccountState } from '../../../dev/browser/accountSteps';
+import { createCachedAccountState } from '../../../dev/browser/cachedAccount';
 import { createShapeObject } from '../../../src/engine/design/shapeObject';
 import { createStore } from '../../../src/store';
 import { createCopyName } from '../../../src/store/designs/designNames';

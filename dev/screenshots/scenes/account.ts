@@ -1,10 +1,10 @@
 import {
   completeSignIn,
-  createCachedAccountState,
   requestSignInCode,
   setBackendReachable,
   signInFromHome,
 } from '../../browser/accountSteps';
+import { createCachedAccountState } from '../../browser/cachedAccount';
 import { createBackendScene } from '../backendScene';
 import type { Scene } from '../scene';
 

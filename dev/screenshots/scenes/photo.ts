@@ -1,4 +1,4 @@
-import { createCachedAccountState } from '../../browser/accountSteps';
+import { createCachedAccountState } from '../../browser/cachedAccount';
 import {
   chooseMaterial,
   fitToItem,
