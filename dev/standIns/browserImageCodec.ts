@@ -5,23 +5,27 @@ import { JPEG_QUALITY_PERCENT } from '../../src/services/mediaServices';
 import type { FileStore } from '../../src/services/storageServices';
 
 function createContext(width: number, height: number) {
-  const context = new OffscreenCanvas(width, height).getContext('2d', {
-    willReadFrequently: true,
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width,
+    height,
   });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) {
     throw new Error(`No 2D context: width=${width} height=${height}`);
   }
   return context;
 }
 
-function encodeBlob({ width, height, pixels }: RgbaImage, type: string) {
+/** Not `toBlob`, which Chromium runs in idle time and so delays while the page is busy. */
+function encodeDataUri({ width, height, pixels }: RgbaImage, type: string) {
   const context = createContext(width, height);
   const data = new ImageData(new Uint8ClampedArray(pixels), width, height);
   context.putImageData(data, 0, 0);
-  return context.canvas.convertToBlob({
-    type,
-    quality: JPEG_QUALITY_PERCENT / 100,
-  });
+  return context.canvas.toDataURL(type, JPEG_QUALITY_PERCENT / 100);
+}
+
+async function encodeBlob(image: RgbaImage, type: string): Promise<Blob> {
+  return (await fetch(encodeDataUri(image, type))).blob();
 }
 
 /** Chromium has no HEIC decoder, so the preview reports such a file as damaged. */

@@ -96,6 +96,12 @@ describe('a subject mask', () => {
   });
 });
 
+it('hides the pixels from enumeration, which React applies to props in development', async () => {
+  const { image } = await createLayer(BLACK_SQUARE);
+
+  expect(Object.keys(image)).toEqual(['width', 'height']);
+});
+
 describe('caching', () => {
   it('does not decode again when brightness changes', async () => {
     const loaders = createLoaders(BLACK_SQUARE);

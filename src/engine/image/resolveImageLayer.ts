@@ -144,6 +144,23 @@ async function loadPreparedImage(
   return { image, hull: cropped.hull };
 }
 
+const layerImagesByImage = new WeakMap<ToneImage, ToneImage>();
+
+/**
+ * Returns a view of `image` whose planes are not enumerable, and so must not be spread. Layers are
+ * passed as props, and React's development build would log every pixel of them, for seconds.
+ */
+function getLayerImage(image: ToneImage): ToneImage {
+  const layerImage =
+    layerImagesByImage.get(image) ??
+    Object.defineProperties(
+      { ...image },
+      { tones: { enumerable: false }, alphas: { enumerable: false } },
+    );
+  layerImagesByImage.set(image, layerImage);
+  return layerImage;
+}
+
 function placeInBox(
   { image, hull }: OutlinedImage,
   { w_mm, h_mm, photoMode = 'dots' }: DesignObject,
@@ -158,7 +175,7 @@ function placeInBox(
   ];
   return {
     kind: 'bitmap' as const,
-    image,
+    image: getLayerImage(image),
     transform,
     hull: transformCoordinates(hull, transform),
     mode: photoMode,
