@@ -33,17 +33,17 @@ const CORRECTIONS_BY_ORIENTATION: Record<number, Correction> = {
   8: { clockwiseDegrees: 270 },
 };
 
-const exifReader = createReader({
-  formats: [jpeg, png, webp, heic],
-  tags: [Orientation],
-});
-
 /** iOS applies the EXIF orientation when it resizes; Android never does. */
 async function readCorrection(path: string): Promise<Correction> {
   // Media files were written upright by `encodeFile`, and reading one into JavaScript is slow.
   if (Platform.OS === 'ios' || path.startsWith(`${MEDIA_DIRECTORY}/`)) {
     return {};
   }
+  // Created here, so that the library's modules are not evaluated when the app starts.
+  const exifReader = createReader({
+    formats: [jpeg, png, webp, heic],
+    tags: [Orientation],
+  });
   const { exif } = await exifReader.load(
     await createNativeFileStore().readBytes(path),
   );
