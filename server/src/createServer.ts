@@ -51,7 +51,8 @@ function registerRoutes(server: FastifyInstance, context: ServerContext) {
     reply.header('cache-control', 'no-store');
   });
 
-  server.get('/health', { logLevel: 'warn' }, async () => {
+  // A load balancer polls this, and its requests would fill the log.
+  server.get('/health', { logLevel: 'silent' }, async () => {
     await sql`select 1`.execute(context.database).catch(cause => {
       throw new ApiError('databaseUnavailable', 'Query failed', { cause });
     });
