@@ -72,3 +72,12 @@ it.each([
     );
   },
 );
+
+it('leaves the top padding above bounds that are limited by the height', () => {
+  const bounds = { minX: 0, minY: 0, maxX: 100, maxY: 100 };
+
+  const viewport = fitViewport(bounds, { width: 400, height: 200 }, 20, 40);
+
+  expect(toCanvasPoint({ x: 0, y: 100 }, viewport).y).toBeCloseTo(40);
+  expect(toCanvasPoint({ x: 0, y: 0 }, viewport).y).toBeCloseTo(180);
+});

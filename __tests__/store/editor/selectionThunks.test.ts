@@ -1,5 +1,6 @@
 import { getObjectBox, resizeBox } from '../../../src/engine/canvas/box';
 import { addObjects } from '../../../src/store/editor/draftThunks';
+import { selectSceneSelection } from '../../../src/store/editor/sceneSelectors';
 import {
   centerSelection,
   deleteSelection,
@@ -7,7 +8,6 @@ import {
   editSelectionFrame,
   flipSelection,
   moveObjectLayer,
-  selectSelectionFrame,
   setObjectBoxes,
   setSelectionOperation,
 } from '../../../src/store/editor/selectionThunks';
@@ -51,7 +51,9 @@ it.each([
 it('centres a group as a whole', () => {
   editor.dispatch(centerSelection());
 
-  const { centerX, centerY, width } = selectSelectionFrame(editor.getState());
+  const { centerX, centerY, width } = selectSceneSelection(
+    editor.getState(),
+  ).frame;
   expect([centerX, centerY, width].map(Math.round)).toEqual([50, 50, 60]);
 });
 

@@ -34,7 +34,7 @@ export function DesignTitleMenu() {
         aria-label={t('editor.header.title', { name })}
         accessibilityHint={saveStateText ?? undefined}
         onPress={() => setOpenPart('menu')}
-        style={styles.title}
+        style={[styles.title, isNarrow && styles.narrowTitle]}
       >
         <View style={styles.name}>
           <AppText
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: Spacing.sm,
   },
+  narrowTitle: { paddingLeft: Spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../hooks/store';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeItemSize } from '../../localization/measurements';
 import { selectItem } from '../../store/editor/placement';
 import { selectDraftMaterial } from '../../store/editor/sceneSelectors';
@@ -21,12 +22,13 @@ export function EditorChips({
   style,
 }: EditorChipsProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowLayout();
   const preset = useAppSelector(selectDraftMaterial);
   const item = useAppSelector(selectItem);
   const itemSize = item && describeItemSize(item);
   return (
-    <Row style={style}>
-      <Row style={styles.chips}>
+    <Row align="flex-start" style={style}>
+      <Row shouldWrap={hasLargeText} style={styles.chips}>
         {preset ? (
           <Chip
             label={preset.name}

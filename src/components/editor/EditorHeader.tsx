@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -15,15 +15,11 @@ import { Spacing } from '../../theme';
 import { Button, IconButton, Row } from '../ui';
 import { DesignTitleMenu } from './DesignTitleMenu';
 
-/** Above this text size, the word would leave no room for the design's name. */
-const MAX_LABELED_FONT_SCALE = 1.4;
-
 export function EditorHeader({ onPreview }: { onPreview(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { isNarrow } = useWindowLayout();
-  const { fontScale } = useWindowDimensions();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const canUndo = useAppSelector(selectCanUndo);
   const canRedo = useAppSelector(selectCanRedo);
 
@@ -58,7 +54,8 @@ export function EditorHeader({ onPreview }: { onPreview(): void }) {
         isDisabled={!canRedo}
         onPress={() => stepHistory(redoEdit)}
       />
-      {fontScale > MAX_LABELED_FONT_SCALE ? (
+      {/* In large text the word would leave no room for the design's name. */}
+      {hasLargeText ? (
         <IconButton
           icon="eye-outline"
           variant="tinted"
@@ -81,5 +78,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: Spacing.lg, paddingVertical: Spacing.sm },
   narrowHeader: { paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs },
   title: { flex: 1 },
-  narrowButton: { paddingHorizontal: Spacing.md },
+  narrowButton: { paddingHorizontal: 10 },
 });

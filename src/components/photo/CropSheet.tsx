@@ -5,10 +5,9 @@ import { fitCropToAspectRatio } from '../../engine/image/imageObject';
 import { FULL_CROP, type Crop } from '../../engine/image/toneImage';
 import type { PixelSize } from '../../engine/image/types';
 import { Colors } from '../../theme';
-import { AppText, SegmentedControl, Sheet } from '../ui';
+import { AppText, SegmentedControl, Sheet, SheetFooter } from '../ui';
 import { CropFrame } from './CropFrame';
 import { PhotoStage } from './PhotoStage';
-import { SheetFooter } from './SheetFooter';
 
 const CROP_SHAPES: Array<Crop['shape']> = ['rectangle', 'circle'];
 
@@ -54,6 +53,7 @@ function CropEditor({ payload, imageSize, onApply }: CropEditorProps) {
         onChange={setShape}
       />
       <SheetFooter
+        isFullHeight
         secondaryAction={{
           label: t('photo.crop.reset'),
           onPress: () => setCrop(FULL_CROP),

@@ -7,10 +7,9 @@ import { useAppDispatch } from '../../hooks/store';
 import { describeFailure } from '../../localization/describeError';
 import { correctMask } from '../../store/photo/editImage';
 import { Colors } from '../../theme';
-import { AppText, Notice, SegmentedControl, Slider } from '../ui';
+import { AppText, Notice, SegmentedControl, SheetFooter, Slider } from '../ui';
 import { MaskCanvas } from './MaskCanvas';
 import { PhotoStage } from './PhotoStage';
-import { SheetFooter } from './SheetFooter';
 import { useAbortableTask } from './useAbortableTask';
 import { useMaskOverlay } from './useMaskOverlay';
 
@@ -101,6 +100,7 @@ export function MaskEditor({
         />
       </View>
       <SheetFooter
+        isFullHeight
         secondaryAction={{
           icon: 'arrow-undo-outline',
           label: t('photo.mask.undo'),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImageObject } from '../../../schemas/designObject';
 import { useAppDispatch } from '../../hooks/store';
 import { useProGate } from '../../hooks/useProGate';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeFailure } from '../../localization/describeError';
 import {
   editImage,
@@ -29,6 +30,7 @@ export function PhotoEnhancements({
 }: PhotoEnhancementsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { hasLargeText } = useWindowLayout();
   const { hasPro, runWithPro } = useProGate();
   const { progress, failure, runTask, cancelTask } = useAbortableTask();
   const [isMaskOpen, setIsMaskOpen] = useState(false);
@@ -72,7 +74,7 @@ export function PhotoEnhancements({
   }
   return (
     <>
-      <Row align="stretch" gap={6}>
+      <Row align="stretch" gap={6} shouldWrap={hasLargeText}>
         <FeatureToggle
           label={t('photo.laserReady')}
           icon="sparkles"

@@ -3,34 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ImageObject, PhotoMode } from '../../../schemas/designObject';
 import { createImageReport } from '../../engine/image/imageReport';
+import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useServices } from '../../hooks/useServices';
 import { getArtworkLoaders } from '../../services/artworkResolver';
+import { selectDisplayedMaterial } from '../../store/editor/sceneSelectors';
 import { editImage } from '../../store/photo/editImage';
-import { selectDraft } from '../../store/slices/editorSlice';
-import { selectMaterialById } from '../../store/slices/materialsSlice';
-import type { RootState } from '../../store/types';
 import { Spacing } from '../../theme';
-import { Row, SegmentedControl } from '../ui';
+import { Button, Row, SegmentedControl } from '../ui';
 import { CropButton } from './CropButton';
-import { PhotoActions } from './PhotoActions';
+import { FillItemButton } from './FillItemButton';
 import { PhotoAdjustments } from './PhotoAdjustments';
 import { PhotoEnhancements } from './PhotoEnhancements';
 import { PhotoNotices } from './PhotoNotices';
 
 const PHOTO_MODES: PhotoMode[] = ['dots', 'shading'];
 
-function selectIsDraftMaterialDark(state: RootState): boolean {
-  const draft = selectDraft(state);
-  return Boolean(draft && selectMaterialById(state, draft.materialId)?.dark);
-}
-
-function PhotoControls({ object }: { object: ImageObject }) {
+/** The rows of the selection panel for an image. */
+export function PhotoPanel({ object }: { object: ImageObject }) {
   const { t } = useTranslation();
   const services = useServices();
   const dispatch = useAppDispatch();
-  const isDarkMaterial = useAppSelector(selectIsDraftMaterialDark);
+  const navigation = useAppNavigation();
+  const isDarkMaterial = useAppSelector(selectDisplayedMaterial)?.dark ?? false;
   const { value: report } = useAsyncResult(
     useCallback(
       () =>
@@ -50,6 +46,7 @@ function PhotoControls({ object }: { object: ImageObject }) {
           report?.isLaserReady === false && object.payload.laserReady
         }
       />
+      {sourceSize && <FillItemButton object={object} sourceSize={sourceSize} />}
       <Row>
         <SegmentedControl
           style={styles.modes}
@@ -66,14 +63,17 @@ function PhotoControls({ object }: { object: ImageObject }) {
         <CropButton object={object} sourceSize={sourceSize} />
       </Row>
       <PhotoAdjustments object={object} isDarkMaterial={isDarkMaterial} />
-      <PhotoActions object={object} sourceSize={sourceSize} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="color-wand-outline"
+        label={t('photo.sketchWithAi')}
+        onPress={() =>
+          navigation.navigate('AiArt', { sourceUri: object.payload.imageUri })
+        }
+      />
     </View>
   );
-}
-
-/** The rows of the selection panel for an image. Selecting another one cancels a running task. */
-export function PhotoPanel({ object }: { object: ImageObject }) {
-  return <PhotoControls key={object.id} object={object} />;
 }
 
 const styles = StyleSheet.create({

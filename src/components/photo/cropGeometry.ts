@@ -1,3 +1,4 @@
+import { clamp } from '../../engine/canvas/viewport';
 import type { Crop } from '../../engine/image/toneImage';
 import type { PixelSize } from '../../engine/image/types';
 
@@ -5,7 +6,7 @@ import type { PixelSize } from '../../engine/image/types';
 export type CropBox = Omit<Crop, 'shape'>;
 
 /** A corner, as -1 or 1 on each axis; 0 on both is the whole box. */
-export interface CropHandle {
+interface CropHandle {
   x: number;
   y: number;
 }
@@ -25,11 +26,6 @@ export function scaleBox(
     width: box.width * scaleX,
     height: box.height * scaleY,
   };
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
 }
 
 /** Returns the corner that a touch at `x`, `y` grabs, or the whole box. */
@@ -55,8 +51,8 @@ export function moveBox(
   'worklet';
   return {
     ...box,
-    left: clampValue(box.left + deltaX, 0, photo.width - box.width),
-    top: clampValue(box.top + deltaY, 0, photo.height - box.height),
+    left: clamp(box.left + deltaX, 0, photo.width - box.width),
+    top: clamp(box.top + deltaY, 0, photo.height - box.height),
   };
 }
 
@@ -76,15 +72,13 @@ export function resizeBox(
   const maxHeight = handle.y < 0 ? bottom : photo.height - box.top;
   const draggedWidth = box.width + handle.x * deltaX;
   const draggedHeight = box.height + handle.y * deltaY;
-  const side = clampValue(
+  const side = clamp(
     (draggedWidth + draggedHeight) / 2,
     MIN_SIDE,
     Math.min(maxWidth, maxHeight),
   );
-  const width = isSquare ? side : clampValue(draggedWidth, MIN_SIDE, maxWidth);
-  const height = isSquare
-    ? side
-    : clampValue(draggedHeight, MIN_SIDE, maxHeight);
+  const width = isSquare ? side : clamp(draggedWidth, MIN_SIDE, maxWidth);
+  const height = isSquare ? side : clamp(draggedHeight, MIN_SIDE, maxHeight);
   return {
     left: handle.x < 0 ? right - width : box.left,
     top: handle.y < 0 ? bottom - height : box.top,
@@ -100,7 +94,7 @@ export function zoomBox(
   photo: PixelSize,
 ): CropBox {
   'worklet';
-  const scale = clampValue(
+  const scale = clamp(
     factor,
     MIN_SIDE / Math.min(box.width, box.height),
     Math.min(photo.width / box.width, photo.height / box.height),
@@ -123,9 +117,9 @@ export function convertToFractions(box: CropBox, photo: PixelSize): CropBox {
     1 / photo.height,
   );
   return {
-    left: clampValue(left, 0, 1),
-    top: clampValue(top, 0, 1),
-    width: clampValue(width, 0, 1),
-    height: clampValue(height, 0, 1),
+    left: clamp(left, 0, 1),
+    top: clamp(top, 0, 1),
+    width: clamp(width, 0, 1),
+    height: clamp(height, 0, 1),
   };
 }

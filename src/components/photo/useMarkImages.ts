@@ -17,7 +17,7 @@ import { useReleasedImages } from './useReleasedImages';
 /** Longer than the gap between two steps of a slider, so that a drag draws only proxies. */
 const BURN_PREVIEW_DELAY_MS = 250;
 
-export interface MarkImage extends DisplayImage, PixelSize {
+interface MarkImage extends DisplayImage, PixelSize {
   /** Maps pixel coordinates to the layer's millimetres. */
   transform: Matrix;
 }

@@ -1,5 +1,6 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { clamp } from '../../engine/canvas/viewport';
 import type { Point } from '../../engine/geometry/types';
 import type { PixelSize } from '../../engine/image/types';
 
@@ -22,10 +23,7 @@ export function useStageZoom(size: PixelSize, stageSize: PixelSize) {
         return;
       }
       const previous = view.get();
-      const scale = Math.min(
-        MAX_ZOOM,
-        Math.max(1, previous.scale * scaleChange),
-      );
+      const scale = clamp(previous.scale * scaleChange, 1, MAX_ZOOM);
       const ratio = scale / previous.scale;
       const focus = { x: focalX - centerX, y: focalY - centerY };
       const x = focus.x + (previous.x - lastFocus.get().x) * ratio;
@@ -34,8 +32,8 @@ export function useStageZoom(size: PixelSize, stageSize: PixelSize) {
       const maxY = (size.height * (scale - 1)) / 2;
       lastFocus.set(focus);
       view.set({
-        x: Math.min(maxX, Math.max(-maxX, x)),
-        y: Math.min(maxY, Math.max(-maxY, y)),
+        x: clamp(x, -maxX, maxX),
+        y: clamp(y, -maxY, maxY),
         scale,
       });
     });

@@ -15,6 +15,7 @@ import { describeFailure } from '../../localization/describeError';
 import { describeSvgColor } from '../../localization/describeSvg';
 import { getArtworkResolver } from '../../services/artworkResolver';
 import { Colors, Radius, Spacing } from '../../theme';
+import { CannotCutNotice } from '../editor/panels/CannotCutNotice';
 import { AppText, Notice, Row, SegmentedControl, Skeleton } from '../ui';
 
 const COLOR_OPERATIONS: ColorOperation[] = [...OPERATIONS, 'ignore'];
@@ -116,6 +117,9 @@ export function SvgColorList({ object, onChange }: SvgColorListProps) {
             `svgImport.colors.${isAllWhite ? 'allWhite' : 'allIgnored'}`,
           )}
         />
+      )}
+      {colors.some(color => getOperation(color) === 'cut') && (
+        <CannotCutNotice />
       )}
       {colors.map(color => (
         <ColorRow

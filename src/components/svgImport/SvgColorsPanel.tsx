@@ -8,7 +8,6 @@ export function SvgColorsPanel({ object }: { object: SvgObject }) {
   const runEdit = useEdit();
   return (
     <SvgColorList
-      key={object.id}
       object={object}
       onChange={changes => runEdit(changeSvgOperations(object, changes))}
     />

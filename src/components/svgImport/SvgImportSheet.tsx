@@ -6,13 +6,13 @@ import { describeFailure } from '../../localization/describeError';
 import { Radius, Spacing } from '../../theme';
 import {
   AppText,
-  Button,
   EmptyState,
   ProgressBar,
   Sheet,
+  SheetFooter,
   Skeleton,
 } from '../ui';
-import { ImportFooter, ImportPicture } from './ImportLayout';
+import { ImportPicture } from './ImportPicture';
 import { SvgReview } from './SvgReview';
 
 const SKELETON_ROW_HEIGHTS = [54, 72, 72];
@@ -46,13 +46,14 @@ function ImportProgress({ fileName, fraction, onCancel }: ImportProgressProps) {
           />
         ))}
       </View>
-      <ImportFooter>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onCancel}
-        />
-      </ImportFooter>
+      <SheetFooter
+        isFullHeight
+        mainAction={{
+          variant: 'secondary',
+          label: t('common.cancel'),
+          onPress: onCancel,
+        }}
+      />
     </>
   );
 }
@@ -75,12 +76,13 @@ function ImportFailure({ failure, onChooseAnother }: ImportFailureProps) {
           message={isUnreadable ? t('svgImport.unreadableHint') : reason}
         />
       </View>
-      <ImportFooter>
-        <Button
-          label={t('svgImport.chooseAnother')}
-          onPress={onChooseAnother}
-        />
-      </ImportFooter>
+      <SheetFooter
+        isFullHeight
+        mainAction={{
+          label: t('svgImport.chooseAnother'),
+          onPress: onChooseAnother,
+        }}
+      />
     </>
   );
 }

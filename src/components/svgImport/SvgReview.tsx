@@ -11,8 +11,13 @@ import { selectHasPro } from '../../store/slices/accountSlice';
 import { selectDraft } from '../../store/slices/editorSlice';
 import { Spacing } from '../../theme';
 import { PieceView } from '../piece/PieceView';
-import { Button, Notice, SectionHeader, useFocusedFieldScroll } from '../ui';
-import { ImportFooter, ImportPicture } from './ImportLayout';
+import {
+  Notice,
+  SectionHeader,
+  SheetFooter,
+  useFocusedFieldScroll,
+} from '../ui';
+import { ImportPicture } from './ImportPicture';
 import { ImportSizeFields } from './ImportSizeFields';
 import { SvgColorList } from './SvgColorList';
 import { useSvgReview } from './useSvgReview';
@@ -82,14 +87,15 @@ export function SvgReview({ fileName, svgImport, onConfirm }: SvgReviewProps) {
           </>
         )}
       </BottomSheetScrollView>
-      <ImportFooter>
-        {failure && <Notice tone="danger" message={describeFailure(failure)} />}
-        <Button
-          label={t('svgImport.add')}
-          isDisabled={!hasInk || review.isUpdating}
-          onPress={review.addToDesign}
-        />
-      </ImportFooter>
+      {failure && <Notice tone="danger" message={describeFailure(failure)} />}
+      <SheetFooter
+        isFullHeight
+        mainAction={{
+          label: t('svgImport.add'),
+          isDisabled: !hasInk || review.isUpdating,
+          onPress: review.addToDesign,
+        }}
+      />
     </>
   );
 }

@@ -23,11 +23,15 @@ export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl, type SegmentOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetFooter } from './SheetFooter';
 export { Skeleton } from './Skeleton';
 export { Slider } from './Slider';
 export { TextField } from './TextField';
 export { Toggle } from './Toggle';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
-export { useFocusedFieldScroll } from './useFocusedFieldScroll';
+export {
+  centerFocusedField,
+  useFocusedFieldScroll,
+} from './useFocusedFieldScroll';
 export { useNameField } from './useNameField';

@@ -45,20 +45,22 @@ export function toBedPoint({ x, y }: Point, viewport: Viewport): Point {
   };
 }
 
-/** Centres `bounds` in the canvas, with at least `paddingPt` on every side. */
+/** Centres `bounds` in the canvas, with at least `topPaddingPt` above and `paddingPt` on the other sides. */
 export function fitViewport(
   { minX, minY, maxX, maxY }: Bounds,
   canvas: Size,
   paddingPt: number,
+  topPaddingPt = paddingPt,
 ): Viewport {
   const scale = Math.min(
     Math.max(1, canvas.width - 2 * paddingPt) / (maxX - minX),
-    Math.max(1, canvas.height - 2 * paddingPt) / (maxY - minY),
+    Math.max(1, canvas.height - topPaddingPt - paddingPt) / (maxY - minY),
   );
   return {
     scale,
     originX: (canvas.width - (minX + maxX) * scale) / 2,
-    originY: (canvas.height + (minY + maxY) * scale) / 2,
+    originY:
+      (canvas.height + topPaddingPt - paddingPt + (minY + maxY) * scale) / 2,
   };
 }
 

@@ -130,10 +130,15 @@ export function addArt(artId: string): AppThunk<Promise<void>> {
   });
 }
 
-export function addCutLine(offsetMm: number): AppThunk<Promise<void>> {
+export function addCutLine(
+  offsetMm: number,
+  signal?: AbortSignal,
+): AppThunk<Promise<void>> {
   return enqueueEdit(async (dispatch, getState, services) => {
     const objects = selectSelectedObjects(getState());
-    dispatch(addBehind(await createCutLineObject(services, objects, offsetMm)));
+    dispatch(
+      addBehind(await createCutLineObject(services, objects, offsetMm, signal)),
+    );
   });
 }
 

@@ -14,7 +14,7 @@ const MIN_DESIGN_SIZE_MM = 1;
 export type ItemField = 'width' | 'height' | 'margin';
 
 /** The texts as typed. A circle's diameter is its `width`. */
-export type ItemForm = Record<ItemField, string> & Pick<ItemSize, 'shape'>;
+type ItemForm = Record<ItemField, string> & Pick<ItemSize, 'shape'>;
 
 export function createItemForm({
   shape,

@@ -1,8 +1,7 @@
-import { createSelector, nanoid } from '@reduxjs/toolkit';
+import { nanoid } from '@reduxjs/toolkit';
 import type { DesignObject } from '../../../schemas/designObject';
 import type { Operation } from '../../../schemas/material';
 import {
-  calculateFrame,
   followFrame,
   getObjectBox,
   normalizeAngle,
@@ -29,16 +28,10 @@ import {
   updateObjects,
 } from './draftThunks';
 import { selectPlacementArea } from './placement';
+import { selectSceneSelection } from './sceneSelectors';
 
 const DUPLICATE_OFFSET_RATIO = 0.05;
 const BOX_TOLERANCE = 1e-6;
-
-/** Null when nothing is selected. */
-export const selectSelectionFrame = createSelector(
-  [selectSelectedObjects],
-  objects =>
-    objects.length > 0 ? calculateFrame(objects.map(getObjectBox)) : null,
-);
 
 /** Photos have no operation, and an SVG has one for each colour. */
 export function hasOperation({ kind }: DesignObject): boolean {
@@ -82,7 +75,7 @@ function editSelectedObjects(
   edit: (object: DesignObject, frame: Box) => DesignObject,
 ): AppThunk {
   return (dispatch, getState) => {
-    const frame = selectSelectionFrame(getState());
+    const frame = selectSceneSelection(getState())?.frame;
     if (frame) {
       const objects = selectSelectedObjects(getState());
       dispatch(updateObjects(objects.map(object => edit(object, frame))));

@@ -5,8 +5,7 @@ import {
   fillItem,
   type StoredImage,
 } from '../../engine/image/imageObject';
-import { storeImageBytes, storeImageFile } from '../../services/imageImport';
-import type { PickedFile } from '../../services/mediaServices';
+import { storeImageBytes } from '../../services/imageImport';
 import { addObjects } from '../editor/draftThunks';
 import { insertObject, selectItem } from '../editor/placement';
 import { selectObjects } from '../slices/editorSlice';
@@ -49,15 +48,6 @@ export function addImage(
         : insertObject(object),
     );
   };
-}
-
-/** Stores `file` as a media file, removes it, and adds the image to the draft. */
-export function importImageFile(
-  file: PickedFile,
-  options?: AddImageOptions,
-): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) =>
-    dispatch(addImage(await storeImageFile(services, file), options));
 }
 
 export function importImageBytes(bytes: Uint8Array): AppThunk<Promise<void>> {

@@ -11,7 +11,7 @@ import {
 } from '../../services/subjectMasks';
 import { assertPro } from '../account/proGate';
 import { updateObject, type EditOptions } from '../editor/draftThunks';
-import { selectObjects } from '../slices/editorSlice';
+import { selectObjectById } from '../slices/editorSlice';
 import type { AppThunk } from '../types';
 
 /** Edits the object as it is now, since it may have been moved or deleted while a task ran. */
@@ -21,7 +21,7 @@ export function editImage(
   options?: EditOptions,
 ): AppThunk {
   return (dispatch, getState) => {
-    const object = selectObjects(getState()).find(({ id }) => id === objectId);
+    const object = selectObjectById(getState(), objectId);
     if (object?.kind === 'image') {
       const edited = edit(object);
       // Choosing the current value again must not add an undo step.

@@ -220,10 +220,3 @@ export function selectCanUndo(state: RootState): boolean {
 export function selectCanRedo(state: RootState): boolean {
   return state.editor.redoStack.length > 0;
 }
-
-/** The draft and every revision that undo or redo can restore. Their media files are in use. */
-export function selectDraftRevisions({ editor }: RootState): Design[] {
-  return editor.draft
-    ? [...editor.undoStack, editor.draft, ...editor.redoStack]
-    : [];
-}

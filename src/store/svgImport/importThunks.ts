@@ -18,7 +18,7 @@ import {
   selectPlacementArea,
 } from '../editor/placement';
 import { addImage } from '../photo/addImage';
-import { selectObjects } from '../slices/editorSlice';
+import { selectObjectById } from '../slices/editorSlice';
 import type { AppThunk } from '../types';
 import type { ImportSpace } from './importLayout';
 
@@ -76,7 +76,7 @@ export function changeSvgOperations(
       ...payload,
       operationsByColor: { ...payload.operationsByColor, ...changes },
     });
-    const object = selectObjects(getState()).find(entry => entry.id === id);
+    const object = selectObjectById(getState(), id);
     if (object?.kind === 'svg') {
       dispatch(
         updateObject(await updateSvgOperations(loadSvg, object, changes)),

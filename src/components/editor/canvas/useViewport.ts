@@ -16,6 +16,9 @@ import { selectFocusBounds } from '../../../store/editor/sceneSelectors';
 /** Leaves room for the rulers and for the handles of an object that fills the item. */
 const MAX_PADDING_PT = 38;
 const PADDING_RATIO = 0.11;
+/** The rotate handle stands above such an object. A canvas squeezed by the keyboard gives less. */
+const MAX_TOP_PADDING_PT = 43;
+const TOP_PADDING_RATIO = 0.2;
 const ZOOM_TIMING = { duration: 240 };
 
 /** The view follows the item and the canvas size until the user pans or zooms it. */
@@ -25,7 +28,11 @@ export function useViewport(canvas: Size) {
   const fittedViewport = useMemo(() => {
     const shorterSide = Math.min(canvas.width, canvas.height);
     const paddingPt = Math.min(MAX_PADDING_PT, PADDING_RATIO * shorterSide);
-    return fitViewport(focusBounds, canvas, paddingPt);
+    const topPaddingPt = Math.min(
+      MAX_TOP_PADDING_PT,
+      TOP_PADDING_RATIO * canvas.height,
+    );
+    return fitViewport(focusBounds, canvas, paddingPt, topPaddingPt);
   }, [focusBounds, canvas]);
   const viewport = useSharedValue(fittedViewport);
   const [adjustedBounds, setAdjustedBounds] = useState<object | null>(null);

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../../hooks/store';
 import { useEdit } from '../../../hooks/useEdit';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import {
   CUT_LINE_OFFSET_RANGE_MM,
   DEFAULT_CUT_LINE_OFFSET_MM,
@@ -20,6 +21,7 @@ import {
   AppText,
   Button,
   Icon,
+  IconButton,
   NumberField,
   Row,
   Touchable,
@@ -28,22 +30,24 @@ import {
 
 const ROTATION_RANGE_DEG = { min: -360, max: 360 };
 
-function CutLineControls() {
+function CutLineControls({ fieldStyle }: { fieldStyle: ViewStyle }) {
   const { t } = useTranslation();
   const runEdit = useEdit();
   const [offsetMm, setOffsetMm] = useState(DEFAULT_CUT_LINE_OFFSET_MM);
   // A screen reader commits the field and presses the button with no render between the two.
   const offsetRef = useRef(offsetMm);
-  const [isAdding, setIsAdding] = useState(false);
+  /** Null unless a cut line is being computed. */
+  const [controller, setController] = useState<AbortController | null>(null);
 
   async function submitCutLine() {
-    setIsAdding(true);
-    await runEdit(addCutLine(offsetRef.current));
-    setIsAdding(false);
+    const newController = new AbortController();
+    setController(newController);
+    await runEdit(addCutLine(offsetRef.current, newController.signal));
+    setController(null);
   }
 
   return (
-    <Row align="flex-start" gap={6}>
+    <Row align="flex-start" gap={6} shouldWrap>
       <NumberField
         label={t('editor.selection.cutLineOffset')}
         unit={t('common.units.mm')}
@@ -53,24 +57,39 @@ function CutLineControls() {
           offsetRef.current = value;
           setOffsetMm(value);
         }}
+        style={fieldStyle}
       />
       <Button
         variant="tinted"
         size="small"
         icon="cut-outline"
         label={t('editor.selection.addCutLine')}
-        isLoading={isAdding}
+        isLoading={controller !== null}
         onPress={submitCutLine}
         style={styles.cutButton}
       />
+      {controller && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('common.cancel')}
+          onPress={() => controller.abort()}
+        />
+      )}
     </Row>
   );
 }
 
-export function ArrangeControls({ rotationDeg }: { rotationDeg: number }) {
+export const ArrangeControls = memo(function ArrangeControlsView({
+  rotationDeg,
+}: {
+  rotationDeg: number;
+}) {
   const { t } = useTranslation();
   const runEdit = useEdit();
   const hasItem = useAppSelector(selectItem) !== undefined;
+  const { hasLargeText } = useWindowLayout();
+  const fieldStyle = hasLargeText ? styles.ownRowField : styles.field;
 
   const renderAction = (
     icon: IconName,
@@ -97,7 +116,7 @@ export function ArrangeControls({ rotationDeg }: { rotationDeg: number }) {
 
   return (
     <>
-      <Row align="flex-start" gap={6}>
+      <Row align="flex-start" gap={6} shouldWrap>
         <NumberField
           label={t('editor.selection.rotation')}
           unit={t('common.units.degrees')}
@@ -108,7 +127,7 @@ export function ArrangeControls({ rotationDeg }: { rotationDeg: number }) {
               editSelectionFrame(frame => ({ ...frame, rotationDeg: value })),
             )
           }
-          style={styles.rotationField}
+          style={fieldStyle}
         />
         {renderAction(
           'swap-horizontal',
@@ -133,13 +152,14 @@ export function ArrangeControls({ rotationDeg }: { rotationDeg: number }) {
           centerSelection(),
         )}
       </Row>
-      <CutLineControls />
+      <CutLineControls fieldStyle={fieldStyle} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  rotationField: { flex: 1.2 },
+  field: { flex: 1.2 },
+  ownRowField: { minWidth: '100%' },
   action: {
     flex: 1,
     minHeight: 54,
@@ -148,5 +168,5 @@ const styles = StyleSheet.create({
     borderRadius: Radius.field,
     backgroundColor: Colors.field,
   },
-  cutButton: { flex: 2, minHeight: 54, borderRadius: Radius.field },
+  cutButton: { flex: 2.4, minHeight: 54, borderRadius: Radius.field },
 });

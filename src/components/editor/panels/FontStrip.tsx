@@ -87,18 +87,24 @@ const FontSample = memo(function FontSampleView({
 });
 
 interface FontStripProps {
-  text: string;
+  /** From `getFontSample`, so that most keys leave the strip as it is. */
+  sample: string;
   fontId: string;
   onSelect(fontId: string): void;
 }
 
-/** The list renders only the tiles near the screen, and a font is loaded by its tile. */
-export function FontStrip({ text, fontId, onSelect }: FontStripProps) {
-  const { t } = useTranslation();
+export function getFontSample(text: string): string {
   const [firstWord] = text.trim().split(/\s/);
-  const sample =
-    [...firstWord].slice(0, MAX_SAMPLE_LENGTH).join('') ||
-    t('editor.text.fontSample');
+  return [...firstWord].slice(0, MAX_SAMPLE_LENGTH).join('');
+}
+
+/** The list renders only the tiles near the screen, and a font is loaded by its tile. */
+export const FontStrip = memo(function FontStripView({
+  sample,
+  fontId,
+  onSelect,
+}: FontStripProps) {
+  const { t } = useTranslation();
   const [initialIndex] = useState(() =>
     Math.max(0, FONTS.findIndex(({ id }) => id === fontId) - 2),
   );
@@ -128,12 +134,15 @@ export function FontStrip({ text, fontId, onSelect }: FontStripProps) {
           onPress={() => onSelect(font.id)}
           style={styles.tile}
         >
-          <FontSample fontId={font.id} sample={sample} />
+          <FontSample
+            fontId={font.id}
+            sample={sample || t('editor.text.fontSample')}
+          />
         </OptionTile>
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -PANEL_PADDING },

@@ -15,7 +15,7 @@ import { getArtworkResolver } from '../../../services/artworkResolver';
 import { finishUndoStep } from '../../../store/editor/editQueue';
 import { editText, getTypingMergeKey } from '../../../store/editor/textThunks';
 import { Notice, NumberField, Row, TextField, Toggle } from '../../ui';
-import { FontStrip } from './FontStrip';
+import { FontStrip, getFontSample } from './FontStrip';
 
 const MAX_VISIBLE_LINE_COUNT = 3;
 /** Roughly where a line wraps in the field, with and without a row of its own. */
@@ -61,6 +61,10 @@ export function TextControls({ object, isCompact }: TextControlsProps) {
   const { id } = object;
   const { text, fontId, size_mm, multiline } = object.payload;
   const lines = text.split(/\r\n|\r|\n/);
+  const selectFont = useCallback(
+    (chosenId: string) => runEdit(editText(id, { fontId: chosenId })),
+    [id, runEdit],
+  );
 
   const wrapLength = isCompact ? WRAP_LENGTHS.ownRow : WRAP_LENGTHS.sharedRow;
   const lineCount = lines.reduce(
@@ -125,9 +129,9 @@ export function TextControls({ object, isCompact }: TextControlsProps) {
       </Row>
       <MissingCharactersNotice text={text} fontId={fontId} />
       <FontStrip
-        text={text}
+        sample={getFontSample(text)}
         fontId={fontId}
-        onSelect={chosenId => runEdit(editText(id, { fontId: chosenId }))}
+        onSelect={selectFont}
       />
       {isCompact && (
         <Row align="flex-start" gap={6}>

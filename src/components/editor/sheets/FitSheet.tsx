@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { DEFAULT_MARGIN_MM, fitTargetSchema } from '../../../../schemas/design';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { describeError } from '../../../localization/describeError';
 import {
   createItemForm,
@@ -15,11 +16,11 @@ import { selectObjects } from '../../../store/slices/editorSlice';
 import { Colors } from '../../../theme';
 import {
   AppText,
-  Button,
   Notice,
   Row,
   SegmentedControl,
   Sheet,
+  SheetFooter,
   TextField,
   Toggle,
 } from '../../ui';
@@ -30,6 +31,7 @@ const DEFAULT_ITEM_SIZE_MM = 100;
 function FitForm({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { hasLargeText } = useWindowLayout();
   const item = useAppSelector(selectItem);
   const bed = useAppSelector(selectBedBounds);
   const hasObjects = useAppSelector(state => selectObjects(state).length > 0);
@@ -80,7 +82,7 @@ function FitForm({ onClose }: { onClose(): void }) {
         setForm(current => ({ ...current, [field]: text }));
       }}
       onBlur={() => setTypingField(null)}
-      style={styles.field}
+      style={hasLargeText ? styles.ownRowField : styles.field}
     />
   );
 
@@ -108,7 +110,7 @@ function FitForm({ onClose }: { onClose(): void }) {
         value={form.shape}
         onChange={shape => setForm({ ...form, shape })}
       />
-      <Row align="flex-start">
+      <Row align="flex-start" shouldWrap>
         {renderField(
           'width',
           t(
@@ -129,29 +131,26 @@ function FitForm({ onClose }: { onClose(): void }) {
         />
       )}
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Row>
-        {item && (
-          <Button
-            variant="secondary"
-            label={t('editor.fit.removeItem')}
-            onPress={() => {
+      <SheetFooter
+        secondaryAction={
+          item && {
+            label: t('editor.fit.removeItem'),
+            onPress() {
               dispatch(removeItem());
               onClose();
-            }}
-            style={styles.button}
-          />
-        )}
-        <Button
-          label={t(
+            },
+          }
+        }
+        mainAction={{
+          label: t(
             hasObjects && shouldScale
               ? 'editor.fit.submitDesign'
               : 'editor.fit.submitItem',
-          )}
-          isLoading={isFitting}
-          onPress={submitForm}
-          style={styles.button}
-        />
-      </Row>
+          ),
+          isLoading: isFitting,
+          onPress: submitForm,
+        }}
+      />
     </>
   );
 }
@@ -176,4 +175,7 @@ export function FitSheet({
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 }, button: { flex: 1 } });
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  ownRowField: { width: '100%' },
+});

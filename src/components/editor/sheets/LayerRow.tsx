@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DesignObject } from '../../../../schemas/designObject';
+import { canCut } from '../../../engine/material/materialSettings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { describeSize } from '../../../localization/measurements';
 import { selectDisplayedMaterial } from '../../../store/editor/sceneSelectors';
@@ -26,7 +27,8 @@ const THUMBNAIL_PADDING = 0.14;
 const THUMBNAIL_LINE_WIDTH = 0.03;
 
 function LayerThumbnail({ object }: { object: DesignObject }) {
-  const look = getMaterialLook(useAppSelector(selectDisplayedMaterial));
+  const preset = useAppSelector(selectDisplayedMaterial);
+  const look = getMaterialLook(preset);
   const { value } = useObjectLayers(object, look.isDark);
   const sizeMm = Math.max(object.w_mm, object.h_mm, 1);
   const padding = THUMBNAIL_PADDING * sizeMm;
@@ -47,6 +49,7 @@ function LayerThumbnail({ object }: { object: DesignObject }) {
             layers={value.layers}
             look={look}
             lineWidthMm={THUMBNAIL_LINE_WIDTH * sizeMm}
+            canCut={!preset || canCut(preset)}
           />
         </BedSvg>
       )}

@@ -1,7 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DesignObject } from '../../../../schemas/designObject';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import {
@@ -10,7 +9,7 @@ import {
   setSelection,
 } from '../../../store/slices/editorSlice';
 import { Spacing } from '../../../theme';
-import { Button, EmptyState, Row, Sheet } from '../../ui';
+import { EmptyState, Sheet, SheetFooter } from '../../ui';
 import { LayerRow } from './LayerRow';
 
 /** A longer list gets a tall sheet and renders only its visible rows. */
@@ -24,7 +23,6 @@ interface LayerListProps {
 function LayerList({ isLong, onClose }: LayerListProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const insets = useSafeAreaInsets();
   const objects = useAppSelector(selectObjects);
   const areAllSelected =
     useAppSelector(selectSelectedIds).length === objects.length;
@@ -69,27 +67,21 @@ function LayerList({ isLong, onClose }: LayerListProps) {
       ) : (
         <View style={styles.list}>{frontToBack.map(renderRow)}</View>
       )}
-      <Row style={isLong && { paddingBottom: insets.bottom + Spacing.lg }}>
-        <Button
-          variant="secondary"
-          label={t(
+      <SheetFooter
+        isFullHeight={isLong}
+        secondaryAction={{
+          label: t(
             areAllSelected
               ? 'editor.layers.selectNone'
               : 'editor.layers.selectAll',
-          )}
-          onPress={() =>
+          ),
+          onPress: () =>
             dispatch(
               setSelection(areAllSelected ? [] : objects.map(({ id }) => id)),
-            )
-          }
-          style={styles.button}
-        />
-        <Button
-          label={t('common.done')}
-          onPress={onClose}
-          style={styles.button}
-        />
-      </Row>
+            ),
+        }}
+        mainAction={{ label: t('common.done'), onPress: onClose }}
+      />
     </>
   );
 }
@@ -119,5 +111,4 @@ export function LayersSheet({
 
 const styles = StyleSheet.create({
   list: { gap: Spacing.sm },
-  button: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { SHAPE_TYPES } from '../../../../schemas/designObject';
 import { createShapeObject } from '../../../engine/design/shapeObject';
 import { toPathData } from '../../../engine/geometry/pathData';
 import { createShapeOutline } from '../../../engine/shapes/shapeOutline';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { ShapeType } from '../../../store/editor/insertThunks';
 import { Colors, Radius, Spacing } from '../../../theme';
 import { BedSvg } from '../../piece/BedSvg';
@@ -51,13 +52,17 @@ interface ShapeSheetProps {
 
 export function ShapeSheet({ isOpen, onSelect, onClose }: ShapeSheetProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowLayout();
   const [isBorder, setIsBorder] = useState(false);
   return (
     <Sheet isOpen={isOpen} title={t('editor.shape.title')} onClose={onClose}>
       <ShapeStyleControl isBorder={isBorder} onChange={setIsBorder} />
       <Row shouldWrap gap={0} align="stretch" style={styles.grid}>
         {SHAPE_TYPES.map(type => (
-          <View key={type} style={styles.cell}>
+          <View
+            key={type}
+            style={[styles.cell, hasLargeText && styles.wideCell]}
+          >
             <Touchable
               aria-label={t(`editor.shape.types.${type}`)}
               onPress={() => onSelect(type, isBorder)}
@@ -82,6 +87,7 @@ export function ShapeSheet({ isOpen, onSelect, onClose }: ShapeSheetProps) {
 const styles = StyleSheet.create({
   grid: { margin: -Spacing.xs },
   cell: { width: '25%', padding: Spacing.xs },
+  wideCell: { width: '50%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Colors, Radius, Spacing } from '../../theme';
 
@@ -16,18 +15,6 @@ export function ImportPicture({ children }: { children: ReactNode }) {
   );
 }
 
-/** Holds each step's action at the bottom of the sheet. */
-export function ImportFooter({ children }: { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      style={[styles.footer, { paddingBottom: insets.bottom + Spacing.lg }]}
-    >
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   picture: {
     justifyContent: 'center',
@@ -35,5 +22,4 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
     backgroundColor: Colors.canvas,
   },
-  footer: { gap: Spacing.sm },
 });
