@@ -40,6 +40,8 @@ function checkBundle(platform: 'android' | 'ios'): void {
     'index.js',
     '--bundle-output',
     bundlePath,
+    '--assets-dest',
+    path.join(OUTPUT_DIRECTORY, platform),
     '--sourcemap-output',
     `${bundlePath}.map`,
   ]);

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Colors, MIN_TOUCH_SIZE, Radius, Shadow, Spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,8 +30,13 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   style,
 }: SegmentedControlProps<Value>) {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrappingTrack, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? Colors.text : Colors.textSecondary;
@@ -42,7 +48,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              hasLargeText ? styles.fittedSegment : styles.equalSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             {option.icon ? (
               <Icon name={option.icon} size={20} color={color} />
@@ -70,8 +80,10 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
     backgroundColor: Colors.canvas,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
+  equalSegment: { flex: 1 },
+  fittedSegment: { flexGrow: 1, paddingHorizontal: Spacing.md },
   segment: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Colors, MIN_TOUCH_SIZE, Radius, Spacing } from '../../theme';
 import { AppText } from './AppText';
 
@@ -30,6 +31,7 @@ export function Slider({
   onChange,
   onCommit,
 }: SliderProps) {
+  const { hasLargeText } = useWindowLayout();
   const [trackWidth, setTrackWidth] = useState(0);
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const shownValue = draggedValue ?? value;
@@ -70,8 +72,11 @@ export function Slider({
     (max - min) / ACCESSIBILITY_STEP_COUNT,
   );
   return (
-    <View style={styles.row}>
-      <AppText aria-hidden style={styles.label}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
+      <AppText
+        aria-hidden
+        style={hasLargeText ? styles.fullWidthLabel : styles.label}
+      >
         {label}
       </AppText>
       <GestureDetector gesture={Gesture.Race(pan, tap)}>
@@ -136,6 +141,8 @@ export function Slider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
   label: { minWidth: 102, maxWidth: '40%' },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
+  fullWidthLabel: { width: '100%' },
   value: { minWidth: 48 },
   touchArea: {
     flex: 1,

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, Platform, TextInput, type ScrollView } from 'react-native';
 
 /** Does nothing when the focused field is outside `scrollView`. */
-function centerFocusedField(scrollView: ScrollView): void {
+export function centerFocusedField(scrollView: ScrollView): void {
   const viewport = scrollView.getNativeScrollRef();
   viewport?.measure((_x, _y, _width, viewportHeight) =>
     TextInput.State.currentlyFocusedInput()?.measureLayout(
