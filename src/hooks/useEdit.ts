@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { toFailure } from '../errors/AppError';
+import { hasErrorCode, toFailure } from '../errors/AppError';
 import { setEditFailure } from '../store/slices/editorSlice';
 import type { AppThunk } from '../store/types';
 import { useAppDispatch } from './store';
@@ -12,7 +12,9 @@ export function useEdit() {
       try {
         await dispatch(edit);
       } catch (error) {
-        dispatch(setEditFailure(toFailure(error)));
+        if (!hasErrorCode(error, 'cancelled')) {
+          dispatch(setEditFailure(toFailure(error)));
+        }
       }
     },
     [dispatch],

@@ -43,15 +43,16 @@ export async function createCutLineObject(
   services: AppServices,
   objects: DesignObject[],
   offsetMm: number,
+  signal?: AbortSignal,
 ): Promise<PathObject> {
   const { layers } = await getArtworkResolver(services).resolveDraftArtwork(
     { objects },
-    { isDarkMaterial: false },
+    { isDarkMaterial: false, signal },
   );
   const object = await storePathObject(services, {
     formatVersion: PATH_FILE_FORMAT_VERSION,
     type: 'contour',
-    rings: await createCutContour(layers, offsetMm),
+    rings: await createCutContour(layers, offsetMm, { signal }),
   });
   if (!object) {
     throw new AppError('cutLineWithoutInk');

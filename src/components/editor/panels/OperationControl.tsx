@@ -2,20 +2,26 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { OPERATIONS } from '../../../../schemas/material';
+import { useAppSelector } from '../../../hooks/store';
 import { useEdit } from '../../../hooks/useEdit';
 import {
   hasOperation,
   setSelectionOperation,
 } from '../../../store/editor/selectionThunks';
+import { selectSelectedObjects } from '../../../store/slices/editorSlice';
+import type { RootState } from '../../../store/types';
 import { SegmentedControl } from '../../ui';
 import { CannotCutNotice } from './CannotCutNotice';
 
-export function OperationControl({ objects }: { objects: DesignObject[] }) {
+function selectOperations(state: RootState) {
+  const objects = selectSelectedObjects(state).filter(hasOperation);
+  return [...new Set(objects.map(object => object.operation))];
+}
+
+export const OperationControl = memo(function OperationControlView() {
   const { t } = useTranslation();
   const runEdit = useEdit();
-  const operations = [
-    ...new Set(objects.filter(hasOperation).map(object => object.operation)),
-  ];
+  const operations = useAppSelector(selectOperations, shallowEqual);
   if (operations.length === 0) {
     return null;
   }
@@ -33,4 +39,4 @@ export function OperationControl({ objects }: { objects: DesignObject[] }) {
       {operations.includes('cut') && <CannotCutNotice />}
     </>
   );
-}
+});

@@ -102,11 +102,7 @@ function SelectionControls({
         />
       </PanelHeader>
       <ScrollView ref={scroll.scrollRef} {...scroll.scrollProps}>
-        <View
-          ref={scroll.contentRef}
-          collapsable={false}
-          style={styles.content}
-        >
+        <View style={styles.content}>
           <View style={styles.section} onLayout={scroll.measureMainSection}>
             {object && <ObjectFailureNotice object={object} />}
             {object?.kind === 'text' && (
@@ -115,7 +111,7 @@ function SelectionControls({
             {object?.kind === 'shape' && <ShapeControls object={object} />}
             {object?.kind === 'image' && <PhotoPanel object={object} />}
             <FrameFields selection={selection} isCompact={isCompact} />
-            <OperationControl objects={objects} />
+            <OperationControl />
             {object?.kind === 'svg' && <SvgColorsPanel object={object} />}
           </View>
           {object?.kind === 'text' && <TextLayoutControls object={object} />}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -19,14 +20,28 @@ const SLIDER_RANGES = {
   lineSpacing: { min: 0.5, max: 3, step: 0.05 },
 };
 
-export function TextLayoutControls({ object }: { object: TextObject }) {
+type LayoutValues = Pick<
+  TextObject['payload'],
+  keyof typeof SLIDER_RANGES | 'align'
+>;
+
+interface LayoutFieldsProps extends LayoutValues {
+  id: string;
+  hasSeveralLines: boolean;
+  isBlank: boolean;
+}
+
+/** Takes no text, so that typing does not re-render it. */
+const LayoutFields = memo(function LayoutFieldsView({
+  id,
+  hasSeveralLines,
+  isBlank,
+  ...payload
+}: LayoutFieldsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const runEdit = useEdit();
   const navigation = useAppNavigation();
-  const { id, payload } = object;
-  const hasSeveralLines =
-    payload.multiline && /[\r\n]/.test(payload.text.trim());
 
   function renderSlider(
     key: keyof typeof SLIDER_RANGES,
@@ -85,9 +100,24 @@ export function TextLayoutControls({ object }: { object: TextObject }) {
         icon="people-outline"
         title={t('editor.text.nameBatch')}
         subtitle={t('editor.text.nameBatchHint')}
-        isDisabled={isBlankText(object)}
+        isDisabled={isBlank}
         onPress={() => navigation.navigate('NameBatch', { objectId: id })}
       />
     </>
+  );
+});
+
+export function TextLayoutControls({ object }: { object: TextObject }) {
+  const { id, payload } = object;
+  return (
+    <LayoutFields
+      id={id}
+      hasSeveralLines={payload.multiline && /[\r\n]/.test(payload.text.trim())}
+      isBlank={isBlankText(object)}
+      arc_deg={payload.arc_deg}
+      letterSpacing={payload.letterSpacing}
+      lineSpacing={payload.lineSpacing}
+      align={payload.align}
+    />
   );
 }
