@@ -5,6 +5,7 @@ import {
   saveBatch,
 } from '../../src/store/batch/batchThunks';
 import { createDesign } from '../../src/store/editor/draftThunks';
+import { advanceBatchPreview } from '../../src/store/preview/previewThunks';
 import {
   selectBatch,
   selectNextEntry,
@@ -12,6 +13,10 @@ import {
 } from '../../src/store/slices/batchSlice';
 import { setBurnJob } from '../../src/store/slices/burnSlice';
 import { selectCurrentMaterial } from '../../src/store/slices/materialsSlice';
+import {
+  openPreview,
+  selectPreviewSubject,
+} from '../../src/store/slices/previewSlice';
 import { createTestStore } from '../support/createTestStore';
 
 async function createStoreWithBatch() {
@@ -53,6 +58,16 @@ it.each(['stopped', 'error', 'unconfirmed'])(
     expect(selectNextEntry(store.getState()).name).toBe('Amy');
   },
 );
+
+it('shows the next name in a Preview that showed the last one', async () => {
+  const { store } = await createStoreWithBatch();
+  const [amy, tom] = selectBatch(store.getState()).entries;
+  store.dispatch(openPreview(await store.dispatch(createBatchSubject(amy))));
+
+  await store.dispatch(advanceBatchPreview(tom));
+
+  expect(selectPreviewSubject(store.getState()).design.name).toBe('Tom');
+});
 
 it('passes over a skipped name', async () => {
   const { store } = await createStoreWithBatch();

@@ -63,6 +63,17 @@ it('moves the template of a batch with its piece', async () => {
   expect(selectBatch(store.getState()).template.fitTarget.x_mm).toBe(5);
 });
 
+it('moves the draft that a batch came from with its piece', async () => {
+  const store = await createStoreWithDraft();
+  const template = selectDraft(store.getState());
+  store.dispatch(setBatch({ template, objectId: 'text', entries: [] }));
+  store.dispatch(openPreview({ source: 'batch', design: template }));
+
+  store.dispatch(movePreviewDesign({ x: 5, y: 0 }));
+
+  expect(selectDraft(store.getState()).fitTarget.x_mm).toBe(5);
+});
+
 it('checks only the cuts of a subject that has the flag', async () => {
   const store = await createStoreWithDraft();
   store.dispatch(openPreview({ source: 'draft', isCutsOnly: true }));

@@ -18,7 +18,7 @@ export async function completeBurn(
   await confirmBurn(app);
   await waitForStatus(app, 'Burning');
   app.simulator.laser.configure({ timeScale: FAST_TIME_SCALE });
-  await waitForStatus(app, 'All done!');
+  await waitForStatus(app, 'Done');
   app.simulator.laser.configure({ timeScale: 1 });
 }
 

@@ -17,8 +17,9 @@ export type RootStackParamList = {
   MaterialForm: { presetId?: string; sourceId?: string } | undefined;
   MaterialTest: undefined;
   GridResult: undefined;
-  /** `objectId` is the text object that the names replace. */
+  /** `objectId` is the draft's text object that the names replace. Without it, edits the stored batch. */
   NameBatch: { objectId: string } | undefined;
+  BatchOverview: undefined;
   SavedDesigns: undefined;
   /** `sourceUri` is a media path, for photo-to-sketch. */
   AiArt: { sourceUri?: string } | undefined;

@@ -25,6 +25,7 @@ import { MaterialsScreen } from '../screens/MaterialsScreen';
 import { MaterialFormScreen } from '../screens/MaterialFormScreen';
 import { MaterialTestScreen } from '../screens/MaterialTestScreen';
 import { GridResultScreen } from '../screens/GridResultScreen';
+import { BatchOverviewScreen } from '../screens/BatchOverviewScreen';
 import { NameBatchScreen } from '../screens/NameBatchScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import { selectLaserProfile } from '../store/slices/laserProfileSlice';
@@ -82,6 +83,7 @@ export function RootNavigator() {
           <Stack.Screen name="MaterialTest" component={MaterialTestScreen} />
           <Stack.Screen name="GridResult" component={GridResultScreen} />
           <Stack.Screen name="NameBatch" component={NameBatchScreen} />
+          <Stack.Screen name="BatchOverview" component={BatchOverviewScreen} />
           <Stack.Screen name="LaserSetup" component={LaserSetupScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="BurnMonitor" component={BurnMonitorScreen} />

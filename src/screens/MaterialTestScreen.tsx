@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { MaterialPreset } from '../../schemas/material';
 import { GridFields } from '../components/materials/GridFields';
 import { MaterialSheet } from '../components/materials/MaterialSheet';
-import { PieceStage } from '../components/materials/PieceStage';
 import { PresetRow } from '../components/materials/PresetRow';
+import { PieceStage } from '../components/piece/PieceStage';
 import { PieceView } from '../components/piece/PieceView';
 import {
   AppText,

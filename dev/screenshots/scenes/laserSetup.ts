@@ -1,10 +1,10 @@
+import { acceptSafetyNotice } from '../../browser/homeSteps';
 import { openLaserSetup } from '../../browser/laserSteps';
 import type { Scene } from '../scene';
 
 export const showFirstRun: Scene = async ({ openApp, capture }) => {
   const app = await openApp({ isFreshInstall: true });
-  await app.tap('I understand', 'checkbox');
-  await app.tap('Continue');
+  await acceptSafetyNotice(app);
   await app.tap('T1-7W', 'radio');
   await capture('first-run');
   await app.tap('Generic GRBL', 'radio');

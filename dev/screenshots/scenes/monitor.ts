@@ -5,6 +5,7 @@ import {
   startBurn,
   waitForStatus,
 } from '../../browser/laserSteps';
+import type { AppSession } from '../../browser/openApp';
 import {
   createCoaster,
   createDraftState,
@@ -13,16 +14,28 @@ import {
 } from '../../browser/sampleDesigns';
 import type { Scene } from '../scene';
 
+/** A slow simulator would not show progress, since the socket's buffer takes the whole file at once. */
+async function throttleUploads({ page }: AppSession) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 8000,
+  });
+}
+
 export const showBurn: Scene = async ({ openApp, capture }) => {
   const app = await openApp({
-    simulator: { uploadBytesPerSecond: 8000 },
     storedState: createDraftState(await createCoaster()),
   });
   const { laser } = app.simulator;
   await openDraftPreview(app);
+  await throttleUploads(app);
   await app.tap('Send & Burn');
   await confirmBurn(app);
-  await app.waitForText(/of \d+ KB/);
+  await app.waitForText(/^\d+:\d\d$/);
   await capture('uploading');
   await waitForStatus(app, 'Burning');
   laser.advanceMotion(215);

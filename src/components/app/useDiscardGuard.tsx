@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/routes';
 import { Dialog } from '../ui';
 
-/** Asks before a form with changes is left, by any means. `leaveScreen` goes back without asking. */
+/** Asks before a form with changes is left, by any means. `leaveScreen` navigates without asking. */
 export function useDiscardGuard(hasChanges: boolean) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -22,9 +22,9 @@ export function useDiscardGuard(hasChanges: boolean) {
       : setBlockedAction(data.action),
   );
 
-  function leaveScreen() {
+  function leaveScreen(navigate: () => void = navigation.goBack) {
     isLeavingRef.current = true;
-    navigation.goBack();
+    navigate();
   }
 
   const discardDialog = blockedAction && (

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useBatchPreview } from '../../hooks/useBatchPreview';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
-  selectDoneCount,
+  getBatchProgress,
   selectNextEntry,
   setBatch,
 } from '../../store/slices/batchSlice';
@@ -25,19 +25,12 @@ import { EntrySheet } from './EntrySheet';
 import { EntryTile } from './EntryTile';
 
 /** Every piece of the batch, with its progress. */
-export function BatchOverview({
-  batch,
-  onEditList,
-}: {
-  batch: NameBatch;
-  onEditList(): void;
-}) {
+export function BatchOverview({ batch }: { batch: NameBatch }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showEntry = useBatchPreview();
   const nextEntry = useAppSelector(selectNextEntry);
-  const doneCount = useAppSelector(selectDoneCount);
   const { width, isTablet } = useWindowLayout();
   const [sheet, setSheet] = useState({
     isOpen: false,
@@ -50,10 +43,8 @@ export function BatchOverview({
     (Math.min(width, MaxWidth.readable) - 2 * Spacing.lg + Spacing.md) /
       columnCount -
     Spacing.md;
-  const progressText = t('materials.batch.progress', {
-    done: doneCount,
-    total: batch.entries.length,
-  });
+  const progress = getBatchProgress(batch);
+  const progressText = t('materials.batch.progress', progress);
 
   function endBatch() {
     navigation.popTo('Home');
@@ -104,12 +95,12 @@ export function BatchOverview({
               title={progressText}
               action={{
                 label: t('materials.batch.editList'),
-                onPress: onEditList,
+                onPress: () => navigation.navigate('NameBatch'),
               }}
             />
             <ProgressBar
               label={progressText}
-              fraction={doneCount / batch.entries.length}
+              fraction={progress.done / progress.total}
             />
           </View>
         }

@@ -3,7 +3,7 @@ import type { BatchEntry, NameBatch } from '../../../schemas/nameBatch';
 import { useAppDispatch } from '../../hooks/store';
 import { useBatchPreview } from '../../hooks/useBatchPreview';
 import { setEntryStatus } from '../../store/slices/batchSlice';
-import { PieceStage } from '../materials/PieceStage';
+import { PieceStage } from '../piece/PieceStage';
 import { Button, Sheet } from '../ui';
 import { EntryPiece } from './EntryPiece';
 

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_BATCH_SIZE, type NameBatch } from '../../../schemas/nameBatch';
 import { splitNameList } from '../../engine/batch/nameList';
+import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { describeError } from '../../localization/describeError';
 import { isBatchOf, saveBatch } from '../../store/batch/batchThunks';
-import { selectBatch, selectNextEntry } from '../../store/slices/batchSlice';
+import { selectUnfinishedBatch } from '../../store/slices/batchSlice';
 import { Colors } from '../../theme';
 import { useDiscardGuard } from '../app/useDiscardGuard';
-import { PieceStage } from '../materials/PieceStage';
+import { PieceStage } from '../piece/PieceStage';
 import { PieceView } from '../piece/PieceView';
 import {
   AppText,
@@ -22,23 +23,19 @@ import {
 interface NameListFormProps {
   source: Pick<NameBatch, 'template' | 'objectId'>;
   initialText: string;
-  onSaved(): void;
 }
 
-export function NameListForm({
-  source,
-  initialText,
-  onSaved,
-}: NameListFormProps) {
+export function NameListForm({ source, initialText }: NameListFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const replacedBatch = useAppSelector(state => {
-    const batch = selectBatch(state);
-    return selectNextEntry(state) && !isBatchOf(batch, source) ? batch : null;
+    const batch = selectUnfinishedBatch(state);
+    return isBatchOf(batch, source) ? null : batch;
   });
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
-  const { discardDialog } = useDiscardGuard(text !== initialText);
+  const { leaveScreen, discardDialog } = useDiscardGuard(text !== initialText);
   const names = splitNameList(text);
 
   function changeText(nextText: string) {
@@ -47,8 +44,9 @@ export function NameListForm({
   }
 
   function submitList() {
-    dispatch(saveBatch(source, names)).then(onSaved, cause =>
-      setError(describeError(cause)),
+    dispatch(saveBatch(source, names)).then(
+      () => leaveScreen(() => navigation.popTo('BatchOverview')),
+      cause => setError(describeError(cause)),
     );
   }
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppSelector } from '../../hooks/store';
 import {
-  selectBatch,
-  selectDoneCount,
-  selectNextEntry,
+  getBatchProgress,
+  selectUnfinishedBatch,
 } from '../../store/slices/batchSlice';
 import { selectDraft } from '../../store/slices/editorSlice';
 import { selectBurntGrid } from '../../store/slices/testGridSlice';
@@ -21,10 +20,7 @@ export function UnfinishedWork() {
     selectDraft,
     (previous, next) => !isFocused || previous === next,
   );
-  const batch = useAppSelector(state =>
-    selectNextEntry(state) ? selectBatch(state) : null,
-  );
-  const doneCount = useAppSelector(selectDoneCount);
+  const batch = useAppSelector(selectUnfinishedBatch);
   const grid = useAppSelector(selectBurntGrid);
 
   return (
@@ -40,12 +36,9 @@ export function UnfinishedWork() {
       {batch && (
         <ResumeCard
           title={t('materials.batch.resume')}
-          subtitle={t('materials.batch.progress', {
-            done: doneCount,
-            total: batch.entries.length,
-          })}
+          subtitle={t('materials.batch.progress', getBatchProgress(batch))}
           design={batch.template}
-          onPress={() => navigation.navigate('NameBatch')}
+          onPress={() => navigation.navigate('BatchOverview')}
         />
       )}
       {grid && (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { LaserProfile } from '../../../schemas/laserProfile';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppSelector } from '../../hooks/store';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectIsBurnActive } from '../../store/slices/burnSlice';
 import { selectLaser } from '../../store/slices/laserSlice';
 import { Colors, Spacing } from '../../theme';
@@ -32,6 +33,7 @@ import { WifiFields } from './WifiFields';
 export function LaserSettings({ profile }: { profile: LaserProfile }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isNarrow } = useWindowLayout();
   const { task, ...setup } = useLaserSetup();
   const isConnected = useAppSelector(
     state => selectLaser(state).connection === 'connected',
@@ -79,7 +81,8 @@ export function LaserSettings({ profile }: { profile: LaserProfile }) {
       header={
         <ScreenHeader
           title={t('laser.setup.title')}
-          trailing={<ConnectionBadge />}
+          // Where there is no room for both, the card below states the connection.
+          trailing={!isNarrow && <ConnectionBadge />}
         />
       }
       footer={footer}

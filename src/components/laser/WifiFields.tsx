@@ -10,7 +10,7 @@ import { IconButton } from '../ui';
 import type { ProfileFieldsProps } from './profileFields';
 import { ValidatedTextField } from './ValidatedTextField';
 
-export interface WifiFieldsProps extends ProfileFieldsProps {
+interface WifiFieldsProps extends ProfileFieldsProps {
   password: string;
   onChangePassword(password: string): void;
 }

@@ -11,8 +11,8 @@ import {
   homeLaser,
   unlockLaser,
 } from '../../store/laser/motionThunks';
-import { selectIsBurnActive } from '../../store/slices/burnSlice';
 import { selectLaser } from '../../store/slices/laserSlice';
+import { selectHasRunningJob } from '../monitor/monitorStatus';
 import type { ButtonProps } from '../ui';
 
 export interface FailureActionOptions {
@@ -45,10 +45,7 @@ export function useFailureActions(
   const canHome = useAppSelector(
     state => selectLaser(state).firmware?.canHome ?? false,
   );
-  const hasJob = useAppSelector(
-    state =>
-      selectIsBurnActive(state) || selectLaser(state).foreignJob !== null,
-  );
+  const hasJob = useAppSelector(selectHasRunningJob);
 
   const createTaskAction = (label: string, task: () => unknown) => ({
     label,

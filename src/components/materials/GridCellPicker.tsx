@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { OperationSettings } from '../../../schemas/material';
 import { BASE_MATERIALS } from '../../catalog/materials';
+import { CELL_PITCH_MM } from '../../engine/calibration/testGrid';
 import { getItemBounds } from '../../engine/design/itemBounds';
 import { useArtwork } from '../../hooks/useArtwork';
 import type { BurntGrid } from '../../store/slices/testGridSlice';
-import { Colors, Radius, Spacing } from '../../theme';
+import { Colors, MIN_TOUCH_SIZE, Radius, Spacing } from '../../theme';
 import { getMaterialLook } from '../../theme/materialLooks';
 import { ArtworkLayers } from '../piece/ArtworkLayers';
 import { BedSvg } from '../piece/BedSvg';
 import { MaterialSurface } from '../piece/MaterialSurface';
 import { Touchable } from '../ui';
 
-/** Half the gap between cells, so that every point of the grid belongs to a cell. */
-const CELL_PADDING_MM = 1;
+const MIN_POINTS_PER_MM = MIN_TOUCH_SIZE / CELL_PITCH_MM;
 
 interface GridCellPickerProps {
   grid: BurntGrid;
@@ -22,6 +22,7 @@ interface GridCellPickerProps {
   onSelect(settings: OperationSettings): void;
 }
 
+/** A cell's target spans the pitch. The grid scrolls sideways where that would be too small to tap. */
 export function GridCellPicker({
   grid: { design, baseMaterialId },
   selectedSettings,
@@ -29,7 +30,7 @@ export function GridCellPicker({
 }: GridCellPickerProps) {
   const { t } = useTranslation();
   const { artwork, preset } = useArtwork(design);
-  const [width, setWidth] = useState(0);
+  const [stageWidth, setStageWidth] = useState(0);
   const item = design.fitTarget;
   if (!item) {
     return null;
@@ -37,21 +38,35 @@ export function GridCellPicker({
   const look = getMaterialLook(
     preset ?? { baseMaterialId, dark: BASE_MATERIALS[baseMaterialId].isDark },
   );
-  const pointsPerMm = width / item.w_mm;
+  const pointsPerMm = Math.max(
+    MIN_POINTS_PER_MM,
+    (stageWidth - 2 * Spacing.md) / item.w_mm,
+  );
+  const toTargetOffset = (centerMm: number) =>
+    (centerMm - CELL_PITCH_MM / 2) * pointsPerMm;
 
   return (
-    <View style={styles.stage}>
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      style={styles.stage}
+      contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => setStageWidth(nativeEvent.layout.width)}
+    >
       <View
         role="radiogroup"
-        style={{ aspectRatio: item.w_mm / item.h_mm }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{
+          width: item.w_mm * pointsPerMm,
+          height: item.h_mm * pointsPerMm,
+        }}
       >
         <BedSvg viewBounds={getItemBounds(item)}>
           <MaterialSurface item={item} look={look} hasShadow={false} />
           {artwork && <ArtworkLayers layers={artwork.layers} look={look} />}
         </BedSvg>
         {design.objects.map(
-          ({ id, x_mm, y_mm, w_mm, engraveSettings }) =>
+          ({ id, x_mm, y_mm, w_mm, h_mm, engraveSettings }) =>
             engraveSettings && (
               <Touchable
                 key={id}
@@ -66,25 +81,26 @@ export function GridCellPicker({
                   styles.cell,
                   engraveSettings === selectedSettings && styles.selectedCell,
                   {
-                    left: (x_mm - item.x_mm - CELL_PADDING_MM) * pointsPerMm,
-                    bottom: (y_mm - item.y_mm - CELL_PADDING_MM) * pointsPerMm,
-                    width: (w_mm + 2 * CELL_PADDING_MM) * pointsPerMm,
+                    left: toTargetOffset(x_mm + w_mm / 2 - item.x_mm),
+                    bottom: toTargetOffset(y_mm + h_mm / 2 - item.y_mm),
+                    width: CELL_PITCH_MM * pointsPerMm,
                   },
                 ]}
               />
             ),
         )}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   stage: {
-    padding: Spacing.md,
+    flexGrow: 0,
     borderRadius: Radius.card,
     backgroundColor: Colors.canvas,
   },
+  content: { padding: Spacing.md },
   cell: { position: 'absolute', aspectRatio: 1, borderRadius: Radius.small },
   selectedCell: {
     borderWidth: 3,

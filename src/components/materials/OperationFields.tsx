@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   PASSES_RANGE,
   POWER_RANGE_PCT,
@@ -8,6 +8,11 @@ import {
   type OperationSettings,
 } from '../../../schemas/material';
 import { NumberField, Row } from '../ui';
+import { MAX_FONT_SCALE } from '../ui/AppText';
+
+/** At 100% text size, all three fields fit one row of a card on a 320 pt screen. */
+const SHORT_FIELD_WIDTH = 61;
+const LONG_FIELD_WIDTH = 118;
 
 interface OperationFieldsProps {
   operation: Operation;
@@ -21,26 +26,29 @@ export function OperationFields({
   onChange,
 }: OperationFieldsProps) {
   const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const shortField = { minWidth: SHORT_FIELD_WIDTH * fontScale };
+  const longField = { flex: 1.6, minWidth: LONG_FIELD_WIDTH * fontScale };
   const fields = [
     {
       key: 'power_pct',
       label: t('materials.power'),
       unit: t('common.units.percent'),
       range: POWER_RANGE_PCT,
-      style: styles.shortField,
+      style: shortField,
     },
     {
       key: 'speed_mmmin',
       label: t('materials.speed'),
       unit: t('common.units.speed'),
       range: SPEED_RANGE_MMMIN,
-      style: styles.longField,
+      style: longField,
     },
     {
       key: 'passes',
       label: t('materials.passes'),
       range: PASSES_RANGE,
-      style: styles.shortField,
+      style: shortField,
     },
   ] as const;
   return (
@@ -60,8 +68,3 @@ export function OperationFields({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  shortField: { minWidth: 60 },
-  longField: { flex: 1.6, minWidth: 122 },
-});

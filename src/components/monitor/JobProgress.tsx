@@ -31,11 +31,13 @@ export function JobProgress({ job }: { job: BurnJob }) {
     );
   }
   if (job.state === 'uploading' || job.state === 'ready') {
+    // Sent bytes can wait in the phone's socket buffer for several seconds.
+    const isStoring = job.state === 'uploading' && percent >= 100;
     return (
       <ProgressReadout
         label={t('burn.monitor.uploadProgress')}
         percent={percent}
-        caption={t(`burn.monitor.caption.${job.state}`)}
+        caption={t(`burn.monitor.caption.${isStoring ? 'storing' : job.state}`)}
         figures={[
           {
             label: t('burn.monitor.sent'),

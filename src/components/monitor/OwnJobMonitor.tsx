@@ -4,12 +4,12 @@ import {
   isJobPreparing,
   type BurnJob,
 } from '../../../schemas/burnJob';
+import { listOperations } from '../../engine/artwork/listOperations';
 import { canCut } from '../../engine/material/materialSettings';
 import { useArtwork } from '../../hooks/useArtwork';
 import { useTask } from '../../hooks/useTask';
 import { describeFailure } from '../../localization/describeError';
 import { BurnFlowSheet } from '../preview/BurnFlowSheet';
-import { listOperations } from '../../engine/artwork/listOperations';
 import { useBurnFlow, type BurnFlow } from '../preview/useBurnFlow';
 import { Notice } from '../ui';
 import { BurningPiece } from './BurningPiece';
@@ -57,28 +57,32 @@ export function OwnJobMonitor({ job, status }: OwnJobMonitorProps) {
   }).includes('cut');
 
   return (
-    <MonitorFrame
-      title={job.subject.design.name}
-      status={status}
-      picture={<BurningPiece job={job} piece={piece} />}
-      footer={
-        <JobFooter
-          key={job.id}
-          job={job}
-          status={status}
-          hasCuts={hasCuts}
-          flow={flow}
-        />
-      }
-    >
-      {isJobPreparing(job.state) && <JobProgress job={job} />}
-      {isJobOnLaser(job.state) && (
-        <WatchedProgress status={status}>
-          <JobProgress job={job} />
-        </WatchedProgress>
-      )}
-      {!isJobActive(job.state) && <ResultSummary job={job} hasCuts={hasCuts} />}
+    <>
+      <MonitorFrame
+        title={job.subject.design.name}
+        status={status}
+        picture={<BurningPiece job={job} piece={piece} />}
+        footer={
+          <JobFooter
+            key={job.id}
+            job={job}
+            status={status}
+            hasCuts={hasCuts}
+            flow={flow}
+          />
+        }
+      >
+        {isJobPreparing(job.state) && <JobProgress job={job} />}
+        {isJobOnLaser(job.state) && (
+          <WatchedProgress status={status}>
+            <JobProgress job={job} />
+          </WatchedProgress>
+        )}
+        {!isJobActive(job.state) && (
+          <ResultSummary job={job} hasCuts={hasCuts} />
+        )}
+      </MonitorFrame>
       <BurnFlowSheet flow={flow} />
-    </MonitorFrame>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '../../store/laser/burnThunks';
 import { useArmingDelay } from '../laser/useArmingDelay';
 import { Button, Row } from '../ui';
+import { BurnFollowUp } from './BurnFollowUp';
 import { hasJobStarted } from './describeResult';
 
 export function UnconfirmedActions() {
@@ -85,6 +86,9 @@ export function ResultActions({
     (subject.source === 'grid' || subject.source === 'batch');
   return (
     <>
+      {!isLocked && (
+        <BurnFollowUp job={job} isDisabled={isDisabled} onBurn={onBurn} />
+      )}
       {!isLocked && (
         <Row align="stretch">
           <Button

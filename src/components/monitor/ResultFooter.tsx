@@ -3,7 +3,6 @@ import { useAppSelector } from '../../hooks/store';
 import { LOCKED_FAILURE } from '../../laser/firmwareCodes';
 import { selectLaser } from '../../store/slices/laserSlice';
 import { FailureNotice } from '../laser/FailureNotice';
-import { BurnFollowUp } from '../materials/BurnFollowUp';
 import { BurnFlowStatus } from '../preview/BurnFlowSheet';
 import type { BurnFlow } from '../preview/useBurnFlow';
 import { ResultActions, UnconfirmedActions } from './ResultActions';
@@ -38,7 +37,6 @@ export function ResultFooter({ job, hasCuts, flow }: ResultFooterProps) {
         />
       )}
       {!sheet.isOpen && <BurnFlowStatus flow={flow} isDark />}
-      {!alarm && <BurnFollowUp job={job} onBurn={requestBurn} />}
       <ResultActions
         job={job}
         hasCuts={hasCuts}

@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { BurnJob } from '../../../schemas/burnJob';
+import { useAppSelector } from '../../hooks/store';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import {
+  getBatchProgress,
+  selectUnfinishedBatch,
+} from '../../store/slices/batchSlice';
 import { Colors, DarkColors, Radius, Spacing } from '../../theme';
 import { AppText, Mascot } from '../ui';
 import { describeResult } from './describeResult';
@@ -12,7 +17,12 @@ interface ResultSummaryProps {
 
 export function ResultSummary({ job, hasCuts }: ResultSummaryProps) {
   const { isNarrow } = useWindowLayout();
-  const { title, message } = describeResult(job, hasCuts);
+  const batch = useAppSelector(selectUnfinishedBatch);
+  const { title, message } = describeResult(
+    job,
+    hasCuts,
+    batch && job.subject.source === 'batch' ? getBatchProgress(batch) : null,
+  );
   return (
     <View style={styles.summary}>
       {job.state === 'done' && !isNarrow && (

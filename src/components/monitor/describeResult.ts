@@ -1,6 +1,7 @@
 import type { BurnJob } from '../../../schemas/burnJob';
 import { describeFailure } from '../../localization/describeError';
 import { i18n } from '../../localization/i18n';
+import type { BatchProgress } from '../../store/slices/batchSlice';
 
 const { t } = i18n;
 
@@ -9,21 +10,26 @@ export function hasJobStarted({ startedAt, failure }: BurnJob): boolean {
   return startedAt !== undefined && failure?.code !== 'jobNotStarted';
 }
 
-/** Returns the heading and the explanation of a job that has ended. */
+/** Returns the heading and the explanation of a job that has ended. `batchProgress` is set while names remain. */
 export function describeResult(
   job: BurnJob,
   hasCuts: boolean,
+  batchProgress: BatchProgress | null,
 ): { title: string; message: string } {
   const hasStarted = hasJobStarted(job);
   const failureMessage = job.failure && describeFailure(job.failure);
   switch (job.state) {
-    case 'done':
+    case 'done': {
+      const uncutMessage = t(
+        batchProgress ? 'burn.result.swapMessage' : 'burn.result.doneMessage',
+      );
       return {
-        title: t('burn.result.doneTitle'),
-        message: t(
-          hasCuts ? 'burn.result.doneCutMessage' : 'burn.result.doneMessage',
-        ),
+        title: batchProgress
+          ? t('materials.batch.progress', batchProgress)
+          : t('burn.result.doneTitle'),
+        message: hasCuts ? t('burn.result.doneCutMessage') : uncutMessage,
       };
+    }
     case 'unconfirmed':
       return {
         title: t('burn.result.unconfirmedTitle'),

@@ -13,7 +13,7 @@ import { HeadMarker } from './HeadMarker';
 import { createItemPathData } from './MaterialSurface';
 
 /** Room around the bed for the markers on its edge, in points. */
-export const BED_MAP_PADDING = 5;
+const BED_MAP_PADDING = 5;
 const GRID_FRACTIONS = [0.25, 0.5, 0.75];
 
 export interface BedSize {

@@ -1,4 +1,4 @@
-export type Random = (min: number, max: number) => number;
+type Random = (min: number, max: number) => number;
 
 /** The area that a texture covers, in texture units, and its source of variation. */
 export interface TextureArea {

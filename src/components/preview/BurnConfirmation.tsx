@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BurnSubject } from '../../../schemas/burnJob';
 import type { MaterialPreset } from '../../../schemas/material';
+import { listOperations } from '../../engine/artwork/listOperations';
 import {
   canCut,
   getJobSettings,
@@ -20,7 +21,6 @@ import { HazardNotice } from '../materials/HazardNotice';
 import { ResolvedPieceView } from '../piece/PieceView';
 import { AppText, Checkbox, Notice, Row } from '../ui';
 import { BurnActions } from './BurnActions';
-import { listOperations } from '../../engine/artwork/listOperations';
 
 interface JobSummaryProps {
   subject: BurnSubject;
@@ -78,6 +78,15 @@ function JobSummary({ subject, preset, estimatedSeconds }: JobSummaryProps) {
   );
 }
 
+function getPlacementCheckKey({ source, isCutsOnly }: BurnSubject) {
+  if (isCutsOnly) {
+    return 'burn.confirm.checkUnmoved';
+  }
+  return source === 'batch'
+    ? 'burn.confirm.checkNewPiece'
+    : 'burn.confirm.checkMaterial';
+}
+
 interface BurnConfirmationProps extends Omit<JobSummaryProps, 'preset'> {
   /** Shown above the buttons. */
   status: ReactNode;
@@ -108,11 +117,6 @@ export function BurnConfirmation({
   }
 
   const isFireRisk = !subject.isCutsOnly && hasFireRisk(preset, subject.design);
-  const placementCheck = t(
-    subject.isCutsOnly
-      ? 'burn.confirm.checkUnmoved'
-      : 'burn.confirm.checkMaterial',
-  );
 
   return (
     <>
@@ -123,7 +127,7 @@ export function BurnConfirmation({
       />
       <Checklist
         items={[
-          { icon: 'layers-outline', text: placementCheck },
+          { icon: 'layers-outline', text: t(getPlacementCheckKey(subject)) },
           { icon: 'glasses-outline', text: t('burn.confirm.checkGlasses') },
           { icon: 'eye-outline', text: t('burn.confirm.checkStay') },
         ]}

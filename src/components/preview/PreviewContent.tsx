@@ -1,24 +1,25 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BurnSubject } from '../../../schemas/burnJob';
+import { listOperations } from '../../engine/artwork/listOperations';
 import { canCut } from '../../engine/material/materialSettings';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useArtwork } from '../../hooks/useArtwork';
 import { setPreviewMaterial } from '../../store/preview/previewThunks';
 import { selectPreviewSubject } from '../../store/slices/previewSlice';
 import { BatchPieceSelector } from '../batch/BatchPieceSelector';
+import { ConnectionChip } from '../laser/ConnectionChip';
+import { MaxSNotice } from '../laser/MaxSNotice';
 import { MaterialSheet } from '../materials/MaterialSheet';
 import { selectHasRunningJob } from '../monitor/monitorStatus';
 import { RunningJobBanner } from '../monitor/RunningJobBanner';
 import { StageScreen } from '../piece/StageScreen';
-import { MaxSNotice } from '../laser/MaxSNotice';
-import { Notice, Sheet } from '../ui';
+import { Notice, ScreenHeader, Sheet } from '../ui';
 import { BurnActions } from './BurnActions';
 import { BurnFlowSheet, BurnFlowStatus } from './BurnFlowSheet';
 import { EstimateCard } from './EstimateCard';
 import { FrameOptionsCard } from './FrameOptionsCard';
 import { RefusalNotice, WarningNotice } from './JobNotices';
-import { listOperations } from '../../engine/artwork/listOperations';
 import { PositionPanel } from './PositionPanel';
 import { PreviewStage } from './PreviewStage';
 import { SettingsCard } from './SettingsCard';
@@ -27,12 +28,7 @@ import { useJobPreview } from './useJobPreview';
 
 const RESERVED_HEIGHT = 440;
 
-interface PreviewContentProps {
-  header: ReactNode;
-  subject: BurnSubject;
-}
-
-export function PreviewContent({ header, subject }: PreviewContentProps) {
+export function PreviewContent({ subject }: { subject: BurnSubject }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const piece = useArtwork(subject.design);
@@ -86,41 +82,49 @@ export function PreviewContent({ header, subject }: PreviewContentProps) {
   );
 
   return (
-    <StageScreen
-      header={header}
-      reservedHeight={RESERVED_HEIGHT}
-      stage={
-        <PreviewStage
+    <>
+      <StageScreen
+        header={
+          <ScreenHeader
+            title={t('burn.preview.title')}
+            trailing={<ConnectionChip />}
+          />
+        }
+        reservedHeight={RESERVED_HEIGHT}
+        stage={
+          <PreviewStage
+            piece={piece}
+            hasCuts={operations.includes('cut')}
+            isCutsOnly={subject.isCutsOnly}
+          />
+        }
+        footer={footer}
+      >
+        {subject.source === 'batch' && <BatchPieceSelector />}
+        {warnings.map(warning => (
+          <WarningNotice key={warning.code} warning={warning} />
+        ))}
+        <EstimateCard
           piece={piece}
-          hasCuts={operations.includes('cut')}
-          isCutsOnly={subject.isCutsOnly}
+          machine={machine}
+          {...estimate}
+          isPositionDisabled={flow.task.isRunning || hasRunningJob}
+          onPosition={() => setOpenSheet('position')}
         />
-      }
-      footer={footer}
-    >
-      {subject.source === 'batch' && <BatchPieceSelector />}
-      {warnings.map(warning => (
-        <WarningNotice key={warning.code} warning={warning} />
-      ))}
-      <EstimateCard
-        piece={piece}
-        machine={machine}
-        {...estimate}
-        isPositionDisabled={flow.task.isRunning || hasRunningJob}
-        onPosition={() => setOpenSheet('position')}
-      />
-      {preset && (
-        <SettingsCard
-          subject={subject}
-          preset={preset}
-          operations={operations}
-          onChangeMaterial={() => setOpenSheet('material')}
+        {preset && (
+          <SettingsCard
+            subject={subject}
+            preset={preset}
+            operations={operations}
+            onChangeMaterial={() => setOpenSheet('material')}
+          />
+        )}
+        <FrameOptionsCard
+          isItemRound={subject.design.fitTarget?.shape === 'circle'}
         />
-      )}
-      <FrameOptionsCard
-        isItemRound={subject.design.fitTarget?.shape === 'circle'}
-      />
-      <MaxSNotice />
+        <MaxSNotice />
+      </StageScreen>
+      {/* Outside the layout, which is mounted anew when a rotation changes it. */}
       <MaterialSheet
         isOpen={openSheet === 'material'}
         selectedId={preset?.id ?? null}
@@ -147,6 +151,6 @@ export function PreviewContent({ header, subject }: PreviewContentProps) {
         )}
       </Sheet>
       <BurnFlowSheet flow={flow} estimatedSeconds={estimate.estimatedSeconds} />
-    </StageScreen>
+    </>
   );
 }

@@ -1,9 +1,8 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { Piece } from '../../hooks/useArtwork';
-import { Colors, Radius, Spacing } from '../../theme';
+import { Spacing } from '../../theme';
+import { PieceStage } from '../piece/PieceStage';
 import { ResolvedPieceView } from '../piece/PieceView';
 import { Badge } from '../ui';
 
@@ -19,26 +18,9 @@ export function PreviewStage({
   isCutsOnly,
 }: PreviewStageProps) {
   const { t } = useTranslation();
-  const gradientId = useId();
   return (
-    <View style={styles.stage}>
-      <Svg
-        width="100%"
-        height="100%"
-        style={StyleSheet.absoluteFill}
-        aria-hidden
-      >
-        <Defs>
-          <RadialGradient id={gradientId} cx="50%" cy="40%" r="75%">
-            <Stop offset={0} stopColor={Colors.background} />
-            <Stop offset={1} stopColor={Colors.border} />
-          </RadialGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-      <View style={styles.piece}>
-        <ResolvedPieceView piece={piece} />
-      </View>
+    <PieceStage>
+      <ResolvedPieceView piece={piece} />
       {hasCuts && (
         <View style={styles.legend}>
           <Badge
@@ -50,12 +32,10 @@ export function PreviewStage({
           />
         </View>
       )}
-    </View>
+    </PieceStage>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden', borderRadius: Radius.sheet },
-  piece: { flex: 1, padding: Spacing.md },
   legend: { position: 'absolute', left: Spacing.md, bottom: Spacing.md },
 });

@@ -19,7 +19,7 @@ import { selectFrameOptions } from '../../store/slices/previewSlice';
 import type { RootState } from '../../store/types';
 
 /** Read at each step, so that an edit made during homing or before a Retry is the one that burns. */
-export type SubjectSelector = (state: RootState) => BurnSubject | null;
+type SubjectSelector = (state: RootState) => BurnSubject | null;
 
 interface SheetState {
   isOpen: boolean;

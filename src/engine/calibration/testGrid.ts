@@ -13,7 +13,7 @@ import type { Machine } from '../toolpath/jobTypes';
 
 export const GRID_SIZE_RANGE = { min: 3, max: 10, isInteger: true };
 const CELL_SIZE_MM = 5;
-const CELL_PITCH_MM = CELL_SIZE_MM + 2;
+export const CELL_PITCH_MM = CELL_SIZE_MM + 2;
 /** Holds the speed labels, and is longer than the overscan at the highest speed. */
 const LEFT_MARGIN_MM = 13;
 const TOP_MARGIN_MM = 8;
@@ -33,10 +33,10 @@ export interface GridSpec {
 /** The parts of a design that a generated test piece defines. */
 export type TestPiece = Pick<Design, 'objects'> & { fitTarget: FitTarget };
 
-export type RangeFault = 'reversed' | 'tooNarrow';
+type RangeFault = 'reversed' | 'tooNarrow';
 
 /** Each of the `size` steps needs a whole number of its own. */
-export function findRangeFault(
+function findRangeFault(
   min: number,
   max: number,
   size: number,
@@ -83,7 +83,7 @@ export function createTestItem(w_mm: number, h_mm: number): FitTarget {
 }
 
 /** Returns the scrap that a grid of this size needs. */
-export function createGridItem(size: number): FitTarget {
+function createGridItem(size: number): FitTarget {
   const cellsMm = (size - 1) * CELL_PITCH_MM + CELL_SIZE_MM;
   return createTestItem(
     LEFT_MARGIN_MM + cellsMm + OUTER_MARGIN_MM,

@@ -9,7 +9,9 @@ import {
 } from '../../engine/batch/namePiece';
 import { AppError } from '../../errors/AppError';
 import { getArtworkResolver } from '../../services/artworkResolver';
+import { updateDraft } from '../editor/draftThunks';
 import { selectBatch, setBatch, setBatchTemplate } from '../slices/batchSlice';
+import { selectDraft } from '../slices/editorSlice';
 import { selectMachine } from '../slices/laserSlice';
 import type { AppThunk } from '../types';
 
@@ -76,14 +78,21 @@ export function saveBatch(
   };
 }
 
-/** Applies an edit made in Preview, such as the position or the power, to every name. */
+/**
+ * Applies an edit made in Preview, such as the position or the power, to every name. The draft that
+ * the batch came from gets it too, since saving the list again from the editor replaces the template.
+ */
 export function updateBatchTemplate(
   edit: (template: Design) => Design,
 ): AppThunk {
   return (dispatch, getState) => {
     const batch = selectBatch(getState());
-    if (batch) {
-      dispatch(setBatchTemplate(edit(batch.template)));
+    if (!batch) {
+      return;
+    }
+    dispatch(setBatchTemplate(edit(batch.template)));
+    if (selectDraft(getState())?.id === batch.template.id) {
+      dispatch(updateDraft(edit));
     }
   };
 }

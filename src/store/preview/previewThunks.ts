@@ -5,6 +5,7 @@ import type {
   Operation,
   OperationSettings,
 } from '../../../schemas/material';
+import type { BatchEntry } from '../../../schemas/nameBatch';
 import { translateDesign } from '../../engine/design/transformObjects';
 import type { Point } from '../../engine/geometry/types';
 import {
@@ -13,7 +14,7 @@ import {
 } from '../../engine/material/materialSettings';
 import { checkJob, type JobCheck } from '../../engine/toolpath/checkJob';
 import type { JobRequest } from '../../engine/toolpath/jobTypes';
-import { updateBatchTemplate } from '../batch/batchThunks';
+import { createBatchSubject, updateBatchTemplate } from '../batch/batchThunks';
 import { updateDraft } from '../editor/draftThunks';
 import {
   requireDesignMaterial,
@@ -48,6 +49,19 @@ export function stopPreparation(): AppThunk<Promise<void>> {
     if (activity && !foreignJob && !selectIsBurnActive(getState())) {
       await dispatch(stopLaser());
     }
+  };
+}
+
+/** Resolves the piece for `entry`. A Preview of the batch follows, so that it cannot resend the last name. */
+export function advanceBatchPreview(
+  entry: BatchEntry,
+): AppThunk<Promise<BurnSubject>> {
+  return async (dispatch, getState) => {
+    const subject = await dispatch(createBatchSubject(entry));
+    if (selectPreviewRequest(getState()).source === 'batch') {
+      dispatch(openPreview(subject));
+    }
+    return subject;
   };
 }
 

@@ -68,9 +68,16 @@ export function selectNextEntry(state: RootState): BatchEntry | null {
   );
 }
 
-export function selectDoneCount(state: RootState): number {
-  return (
-    selectBatch(state)?.entries.filter(({ status }) => status === 'done')
-      .length ?? 0
-  );
+export type BatchProgress = { done: number; total: number };
+
+export function getBatchProgress({ entries }: NameBatch): BatchProgress {
+  return {
+    done: entries.filter(({ status }) => status === 'done').length,
+    total: entries.length,
+  };
+}
+
+/** Null once every name is burnt or skipped. */
+export function selectUnfinishedBatch(state: RootState): NameBatch | null {
+  return selectNextEntry(state) ? selectBatch(state) : null;
 }

@@ -21,9 +21,7 @@ export const previewStoredSchema = z.object({
 });
 
 /** Without a `design`, Preview shows the editor's draft. */
-export type PreviewRequest =
-  | BurnSubject
-  | { source: 'draft'; isCutsOnly?: boolean };
+type PreviewRequest = BurnSubject | { source: 'draft'; isCutsOnly?: boolean };
 
 interface PreviewState extends z.infer<typeof previewStoredSchema> {
   request: PreviewRequest;

@@ -2,19 +2,21 @@ import { useTranslation } from 'react-i18next';
 import type { BurnJob, BurnSubject } from '../../../schemas/burnJob';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { createBatchSubject } from '../../store/batch/batchThunks';
+import { dismissBurn } from '../../store/laser/burnThunks';
+import { advanceBatchPreview } from '../../store/preview/previewThunks';
 import { selectBatch, selectNextEntry } from '../../store/slices/batchSlice';
 import { selectBurntGrid } from '../../store/slices/testGridSlice';
 import { Button } from '../ui';
 
 interface BurnFollowUpProps {
   job: BurnJob;
+  isDisabled: boolean;
   /** Leads to the confirmation; it never starts a burn by itself. */
   onBurn(subject: BurnSubject): void;
 }
 
 /** The next step after a test grid or one name of a batch has ended. */
-export function BurnFollowUp({ job, onBurn }: BurnFollowUpProps) {
+export function BurnFollowUp({ job, isDisabled, onBurn }: BurnFollowUpProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -22,12 +24,18 @@ export function BurnFollowUp({ job, onBurn }: BurnFollowUpProps) {
   const batch = useAppSelector(selectBatch);
   const nextEntry = useAppSelector(selectNextEntry);
 
+  function openFollowUp(routeName: 'GridResult' | 'BatchOverview') {
+    navigation.popTo(routeName);
+    dispatch(dismissBurn());
+  }
+
   if (burntGrid?.design.id === job.subject.design.id) {
     return (
       <Button
         icon="grid-outline"
         label={t('materials.result.title')}
-        onPress={() => navigation.navigate('GridResult')}
+        isDisabled={isDisabled}
+        onPress={() => openFollowUp('GridResult')}
       />
     );
   }
@@ -39,8 +47,9 @@ export function BurnFollowUp({ job, onBurn }: BurnFollowUpProps) {
       <Button
         icon="arrow-forward"
         label={t('materials.batch.nextLabel', { name: nextEntry.name })}
+        isDisabled={isDisabled}
         onPress={async () =>
-          onBurn(await dispatch(createBatchSubject(nextEntry)))
+          onBurn(await dispatch(advanceBatchPreview(nextEntry)))
         }
       />
     );
@@ -50,7 +59,8 @@ export function BurnFollowUp({ job, onBurn }: BurnFollowUpProps) {
       variant={job.state === 'done' ? 'primary' : 'dark'}
       icon="list"
       label={t('materials.batch.seeList')}
-      onPress={() => navigation.popTo('NameBatch')}
+      isDisabled={isDisabled}
+      onPress={() => openFollowUp('BatchOverview')}
     />
   );
 }
