@@ -1,9 +1,5 @@
 import sharp from 'sharp';
-import {
-  addText,
-  fitToItem,
-  openNewDesign,
-} from '../../dev/browser/editorSteps';
+import { addText, openNewDesign } from '../../dev/browser/editorSteps';
 import {
   confirmBurn,
   getButton,
@@ -16,6 +12,7 @@ import { renderBurnPng } from '../../dev/simulator/burnPicture';
 import { waitUntil } from '../support/waitUntil';
 import { openPreviewOf } from './support/openPreviewOf';
 import { openTestApp } from './support/openTestApp';
+import { pausePageClock, waitForTextWithin } from './support/pageClock';
 
 async function openRunningBurn(options?) {
   const app = await openPreviewOf(await createCoaster(), options);
@@ -47,20 +44,13 @@ function calculateOverlap(first, second) {
   return sumCells(Math.min) / sumCells(Math.max);
 }
 
-describe('two lines of text on wood, typed by a free user', () => {
-  async function openTypedPreview() {
+describe('two lines of text on wood', () => {
+  it('acceptance check 3: upload to 100% and start burning for a free user', async () => {
     const app = await openTestApp();
-    await joinLaser(app);
     await openNewDesign(app);
     await addText(app, 'Sam &\nLee');
-    await fitToItem(app, { widthMm: 90, heightMm: 90 });
     await app.tap('Preview');
     await app.waitForText('Wood · Engrave');
-    return app;
-  }
-
-  it('upload to 100% and start burning', async () => {
-    const app = await openTypedPreview();
 
     await startBurn(app);
 
@@ -72,7 +62,9 @@ describe('two lines of text on wood, typed by a free user', () => {
   });
 
   it('burn as the preview shows them, unmirrored', async () => {
-    const app = await openTypedPreview();
+    const coaster = await createCoaster();
+    const objects = coaster.objects.filter(({ kind }) => kind === 'text');
+    const app = await openPreviewOf({ ...coaster, objects });
     const previewPng = await app.page
       .getByRole('img', { name: /in dark marks on Wood/ })
       .screenshot();
@@ -92,12 +84,16 @@ describe('two lines of text on wood, typed by a free user', () => {
 });
 
 describe('a running burn', () => {
-  it('pauses and resumes', async () => {
-    const app = await openRunningBurn();
+  it('acceptance check 5: pauses within 1 s, and resumes', async () => {
+    const app = await openPreviewOf(await createCoaster());
     const { laser } = app.simulator;
+    await app.page.clock.install();
+    await startBurn(app);
+    await pausePageClock(app);
 
     await app.tap('Pause');
-    await waitForStatus(app, 'Paused');
+    await waitForTextWithin(app, /^Paused$/, 1000);
+    await app.page.clock.resume();
     await waitUntil(() => laser.state === 'Hold:0');
     expect(laser.isBeamOn).toBe(false);
     await app.tap('Resume');
@@ -106,7 +102,7 @@ describe('a running burn', () => {
     expect(laser.state).toBe('Run');
   });
 
-  it('shows new progress after two minutes in the background', async () => {
+  it('acceptance check 4: shows new progress after two minutes in the background', async () => {
     const app = await openRunningBurn();
     const { laser } = app.simulator;
 
@@ -120,7 +116,7 @@ describe('a running burn', () => {
     expect(laser.records.jobs).toMatchObject([{ outcome: 'running' }]);
   });
 
-  it('is found again after a restart of the app', async () => {
+  it('acceptance check 4: is found again after a restart of the app', async () => {
     const app = await openRunningBurn();
     const { laser } = app.simulator;
 

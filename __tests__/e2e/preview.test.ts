@@ -13,6 +13,7 @@ import { translateDesign } from '../../src/engine/design/transformObjects';
 import { calculateBounds } from '../../src/engine/geometry/bounds';
 import { waitUntil } from '../support/waitUntil';
 import { openPreviewOf } from './support/openPreviewOf';
+import { pausePageClock } from './support/pageClock';
 
 function measureEndPoints(segments) {
   return calculateBounds([segments.flatMap(({ to }) => [to.x, to.y])]);
@@ -28,13 +29,12 @@ function closeToBounds(minX, minY, maxX, maxY) {
 }
 
 describe('Frame', () => {
-  it('says "Laser not found" within 5 s when the laser is off', async () => {
+  it('acceptance check 11: says "Laser not found" within 5 s when the laser is off', async () => {
     const app = await openPreviewOf(createTag());
     await app.waitForText(/^\d+ s$/);
     app.simulator.laser.powerOff();
-    // The page's clock is stepped by hand, so that a loaded machine cannot fail the deadline.
     await app.page.clock.install();
-    await app.page.clock.pauseAt(Date.now() + 60000);
+    await pausePageClock(app);
 
     await app.tap('Frame');
     await waitForStatus(app, 'Connecting');
