@@ -103,7 +103,9 @@ export function createArtworkResolver(
     switch (object.kind) {
       case 'text': {
         const font = await loadFont(object.payload.fontId);
-        return stretchOutline({ rings: layOutText(font, object.payload) });
+        return stretchOutline({
+          rings: await layOutText(font, object.payload),
+        });
       }
       case 'shape':
         return createOutlineLayers(

@@ -32,7 +32,7 @@ const STRETCH_TOLERANCE = 0.005;
 
 async function measureText({ loadFont }: FontSource, payload: TextPayload) {
   const font = await loadFont(payload.fontId);
-  const bounds = calculateBounds(layOutText(font, payload));
+  const bounds = calculateBounds(await layOutText(font, payload));
   return {
     widthMm: bounds ? getBoundsWidth(bounds) : 0,
     heightMm: bounds ? getBoundsHeight(bounds) : 0,

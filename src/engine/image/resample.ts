@@ -96,6 +96,44 @@ function blendColumns(
   }
 }
 
+/** `blendRows` unrolled for three taps. */
+function blendThreeRows(
+  { width, values }: Plane,
+  { firstIndices, weights }: AxisFilter,
+  rowIndex: number,
+  blended: Float64Array,
+): void {
+  const [upper, middle, lower] = [0, 1, 2].map(tap =>
+    getRow(values, width, firstIndices[rowIndex] + tap),
+  );
+  const [upperWeight, middleWeight, lowerWeight] = weights.subarray(
+    3 * rowIndex,
+  );
+  for (let x = 0; x < width; x++) {
+    blended[x] =
+      upper[x] * upperWeight +
+      middle[x] * middleWeight +
+      lower[x] * lowerWeight;
+  }
+}
+
+/** `blendColumns` unrolled for three taps. */
+function blendThreeColumns(
+  blended: Float64Array,
+  { firstIndices, weights }: AxisFilter,
+  output: Uint8Array,
+): void {
+  const count = firstIndices.length;
+  for (let index = 0, tap = 0; index < count; index++, tap += 3) {
+    const x = firstIndices[index];
+    output[index] =
+      0.5 +
+      blended[x] * weights[tap] +
+      blended[x + 1] * weights[tap + 1] +
+      blended[x + 2] * weights[tap + 2];
+  }
+}
+
 /** `fillRows` is told which rows of `plane` are about to be read, so that it can compute them late. */
 export function createSeparableSampler(
   plane: Plane,
@@ -106,11 +144,15 @@ export function createSeparableSampler(
   const columnFilter = createAxisFilter(columns, plane.width);
   const rowFilter = createAxisFilter(rows, plane.height);
   const blended = new Float64Array(plane.width);
+  // A photo is decoded slightly finer than it burns, which takes three taps.
+  const filterRows = rowFilter.tapCount === 3 ? blendThreeRows : blendRows;
+  const filterColumns =
+    columnFilter.tapCount === 3 ? blendThreeColumns : blendColumns;
   return (rowIndex, output) => {
     const firstY = rowFilter.firstIndices[rowIndex];
     fillRows?.(firstY, firstY + rowFilter.tapCount);
-    blendRows(plane, rowFilter, rowIndex, blended);
-    blendColumns(blended, columnFilter, output);
+    filterRows(plane, rowFilter, rowIndex, blended);
+    filterColumns(blended, columnFilter, output);
   };
 }
 

@@ -33,7 +33,7 @@ export function hasTransparency(image: RgbaImage): boolean {
 }
 
 /** Returns whether every pixel of the row is opaque. */
-function convertRow(words: Uint32Array, tones: Uint8Array): boolean {
+function convertRow(words: Int32Array, tones: Uint8Array): boolean {
   const count = tones.length;
   let commonBits = -1;
   for (let x = 0; x < count; x++) {
@@ -49,7 +49,7 @@ function convertRow(words: Uint32Array, tones: Uint8Array): boolean {
   return commonBits >>> 24 === 255;
 }
 
-function copyAlphas(words: Uint32Array, alphas: Uint8Array): void {
+function copyAlphas(words: Int32Array, alphas: Uint8Array): void {
   const count = alphas.length;
   for (let x = 0; x < count; x++) {
     alphas[x] = words[x] >>> 24;
@@ -58,7 +58,9 @@ function copyAlphas(words: Uint32Array, alphas: Uint8Array): void {
 
 export async function convertToToneImage(image: RgbaImage): Promise<ToneImage> {
   const { width, height } = image;
-  const words = getPixelWords(image);
+  const { buffer, byteOffset, length } = getPixelWords(image);
+  // Hermes takes a slow path for each bit operation on a word above the signed range.
+  const words = new Int32Array(buffer, byteOffset, length);
   const tones = new Uint8Array(words.length);
   let alphas: Uint8Array | null = null;
   await forEachRow(height, y => {

@@ -6,9 +6,10 @@ import {
   transformRings,
 } from '../geometry/matrix';
 import type { Coordinates } from '../geometry/types';
+import { createTimeSlicer, forEachSliced } from '../task';
 import { rotateGlyphOntoArc, warpGlyphOntoArc } from './bendGlyph';
 import type { LoadedFont } from './fontLoader';
-import { shapeLine, type ShapedGlyph } from './shapeLine';
+import { shapeLine, type ShapedGlyph, type ShapedLine } from './shapeLine';
 
 export type TextPayload = TextObject['payload'];
 
@@ -52,14 +53,16 @@ function calculateArcRadius(
     : -innerRadiusMm;
 }
 
-function createTextRings(
+async function createTextRings(
   font: LoadedFont,
   payload: TextPayload,
-): Coordinates[] {
+): Promise<Coordinates[]> {
+  const slicer = createTimeSlicer();
   const { size_mm: size, letterSpacing } = payload;
   const tolerance = Math.min(CURVE_TOLERANCE_MM, size * MAX_TOLERANCE_EM);
-  const lines = splitLines(payload).map(line =>
-    shapeLine(font.face, line, { size, letterSpacing, tolerance }),
+  const lines: ShapedLine[] = [];
+  await forEachSliced(splitLines(payload), slicer, line =>
+    lines.push(shapeLine(font.face, line, { size, letterSpacing, tolerance })),
   );
   const blockWidthMm = Math.max(...lines.map(line => line.width));
   const isStraight = Math.abs(payload.arc_deg) < 0.01;
@@ -67,28 +70,34 @@ function createTextRings(
   const bendGlyph =
     font.category === 'script' ? warpGlyphOntoArc : rotateGlyphOntoArc;
 
-  return lines.flatMap(({ glyphs, width }, lineIndex) => {
-    const lineX =
-      (blockWidthMm - width) * ALIGNMENT_RATIOS[payload.align] -
-      blockWidthMm / 2;
-    const lineY = -lineIndex * payload.lineSpacing * size;
-    const rings = glyphs
-      .map(glyph => translateGlyph(glyph, lineX, -ARC_HEIGHT_EM * size))
-      .flatMap(glyph =>
-        isStraight ? glyph.rings : bendGlyph(glyph, radiusMm + lineY),
-      );
-    return transformRings(rings, createTranslation(0, lineY));
-  });
+  const textRings: Coordinates[] = [];
+  await forEachSliced(
+    lines.entries(),
+    slicer,
+    ([lineIndex, { glyphs, width }]) => {
+      const lineX =
+        (blockWidthMm - width) * ALIGNMENT_RATIOS[payload.align] -
+        blockWidthMm / 2;
+      const lineY = -lineIndex * payload.lineSpacing * size;
+      const rings = glyphs
+        .map(glyph => translateGlyph(glyph, lineX, -ARC_HEIGHT_EM * size))
+        .flatMap(glyph =>
+          isStraight ? glyph.rings : bendGlyph(glyph, radiusMm + lineY),
+        );
+      textRings.push(...transformRings(rings, createTranslation(0, lineY)));
+    },
+  );
+  return textRings;
 }
 
 /** An edit measures the old text and the new one, and the canvas then draws the new one. */
-const ringsByPayload = new WeakMap<TextPayload, Coordinates[]>();
+const ringsByPayload = new WeakMap<TextPayload, Promise<Coordinates[]>>();
 
 /** Returns the letters in millimetres, with Y up, as rings under the non-zero rule. `font` is that of `payload`. */
 export function layOutText(
   font: LoadedFont,
   payload: TextPayload,
-): Coordinates[] {
+): Promise<Coordinates[]> {
   const rings = ringsByPayload.get(payload) ?? createTextRings(font, payload);
   ringsByPayload.set(payload, rings);
   return rings;

@@ -1,5 +1,4 @@
-import type { TimeSlicer } from '../task';
-import { forEachSliced } from './forEachSliced';
+import { forEachSliced, type TimeSlicer } from '../task';
 import type { Machine } from './jobTypes';
 import { createMotionPlanner, type MotionPlanner } from './motionPlanner';
 import type { Toolpath } from './strokes';

@@ -10,8 +10,7 @@ import {
   toPoints,
 } from '../geometry/polygon';
 import type { Bounds, Coordinates, Point } from '../geometry/types';
-import type { TimeSlicer } from '../task';
-import { forEachSliced } from './forEachSliced';
+import { forEachSliced, type TimeSlicer } from '../task';
 
 /** Together these exclude the bowls of letters, which are short, thick or of varying width. */
 const MIN_LENGTH_MM = 60;

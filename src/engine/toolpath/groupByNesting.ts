@@ -6,8 +6,7 @@ import {
 } from '../geometry/bounds';
 import { calculateSignedArea } from '../geometry/polygon';
 import type { Bounds, Point, Polyline } from '../geometry/types';
-import type { TimeSlicer } from '../task';
-import { forEachSliced } from './forEachSliced';
+import { forEachSliced, type TimeSlicer } from '../task';
 
 const MIN_ENCLOSED_AREA_MM2 = 0.01;
 

@@ -1,5 +1,5 @@
 import type { Coordinates, Point } from '../geometry/types';
-import type { TimeSlicer } from '../task';
+import { forEachSliced, type TimeSlicer } from '../task';
 
 export interface Stop {
   /** The points at which the head may start. */
@@ -97,7 +97,10 @@ export async function orderByProximity(
   start: Point,
   slicer: TimeSlicer,
 ): Promise<Visit[]> {
-  const entriesByStop = stops.map(createStopEntries);
+  const entriesByStop: Entry[][] = [];
+  await forEachSliced(stops, slicer, stop =>
+    entriesByStop.push(createStopEntries(stop, entriesByStop.length)),
+  );
   const origin = createEntry(start, -1, 0);
   linkEntries([origin, ...entriesByStop.flat()]);
   unlinkEntry(origin);

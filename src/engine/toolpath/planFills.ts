@@ -1,10 +1,9 @@
 import type { OperationSettings } from '../../../schemas/material';
 import type { FillLayer } from '../artwork/types';
 import type { Coordinates } from '../geometry/types';
-import type { TimeSlicer } from '../task';
+import { forEachSliced, type TimeSlicer } from '../task';
 import { toBurnSettings } from './burnSettings';
 import { estimateDuration } from './estimateDuration';
-import { forEachSliced } from './forEachSliced';
 import type { JobRequest } from './jobTypes';
 import { calculateOverscanMm } from './machine';
 import { rasterizeFill } from './rasterizeFill';

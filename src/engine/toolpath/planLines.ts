@@ -1,7 +1,7 @@
 import type { LineLayer } from '../artwork/types';
 import { reverseCoordinates } from '../geometry/polygon';
 import type { Coordinates, Point, Polyline } from '../geometry/types';
-import type { TimeSlicer } from '../task';
+import { forEachSliced, type TimeSlicer } from '../task';
 import { toBurnSettings } from './burnSettings';
 import { groupByNesting } from './groupByNesting';
 import type { JobRequest, Machine } from './jobTypes';
@@ -53,7 +53,10 @@ function createGroupPlanner(machine: Machine, slicer: TimeSlicer) {
     settings: BurnSettings,
   ): Promise<Toolpath> => {
     const { passCount } = settings;
-    const stops = polylines.map(polyline => toStop(polyline, passCount));
+    const stops: Stop[] = [];
+    await forEachSliced(polylines, slicer, polyline =>
+      stops.push(toStop(polyline, passCount)),
+    );
     const visits = await orderByProximity(stops, head, slicer);
     head = visits[visits.length - 1]?.exit ?? head;
     return {

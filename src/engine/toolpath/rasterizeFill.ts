@@ -1,6 +1,5 @@
 import type { Coordinates } from '../geometry/types';
-import type { TimeSlicer } from '../task';
-import { forEachSliced } from './forEachSliced';
+import { forEachSliced, type TimeSlicer } from '../task';
 import {
   addToRow,
   appendSpan,

@@ -47,7 +47,7 @@ const FontSample = memo(function FontSampleView({
       });
       const isSupported = missingCharacters.length === 0;
       const text = isSupported ? sample : t('editor.text.fontSample');
-      const rings = layOutText(await resolver.loadFont(fontId), {
+      const rings = await layOutText(await resolver.loadFont(fontId), {
         ...DEFAULT_TEXT_PAYLOAD,
         text,
         fontId,

@@ -1,7 +1,6 @@
 import type { Coordinates } from '../../geometry/types';
-import type { TimeSlicer } from '../../task';
+import { forEachSliced, type TimeSlicer } from '../../task';
 import { findBorders, insetLoop, type Border } from '../findBorders';
-import { forEachSliced } from '../forEachSliced';
 import type { Machine } from '../jobTypes';
 import { calculateJunctionSpeedSquared, calculateOverscanMm } from '../machine';
 import { createPathStrokes } from '../pathStroke';

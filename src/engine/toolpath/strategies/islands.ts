@@ -1,5 +1,4 @@
-import type { TimeSlicer } from '../../task';
-import { forEachSliced } from '../forEachSliced';
+import { forEachSliced, type TimeSlicer } from '../../task';
 import { orderByProximity } from '../orderByProximity';
 import { getRowYUm, type SpanRows } from '../spans';
 import type { Toolpath } from '../strokes';
