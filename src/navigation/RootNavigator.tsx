@@ -9,7 +9,6 @@ import { OverlayProvider } from '../components/ui';
 import type { RootStackParamList } from '../hooks/routes';
 import { useAppStore } from '../hooks/store';
 import { useDesignSync } from '../hooks/useDesignSync';
-import { useAccountRedirect } from '../hooks/useAccountRedirect';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AiArtScreen } from '../screens/AiArtScreen';
 import { SavedDesignsScreen } from '../screens/SavedDesignsScreen';
@@ -31,6 +30,7 @@ import { SafetyScreen } from '../screens/SafetyScreen';
 import { selectLaserProfile } from '../store/slices/laserProfileSlice';
 import type { RootState } from '../store/types';
 import { Colors } from '../theme';
+import { AccountRedirect } from './AccountRedirect';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -59,7 +59,6 @@ function selectFirstRoute(state: RootState) {
 export function RootNavigator() {
   const store = useAppStore();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  useAccountRedirect(navigationRef);
   useDesignSync();
   return (
     <NavigationContainer
@@ -103,6 +102,7 @@ export function RootNavigator() {
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
         <StorageFailureDialog />
+        <AccountRedirect navigationRef={navigationRef} />
       </OverlayProvider>
     </NavigationContainer>
   );

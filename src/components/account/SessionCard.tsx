@@ -17,7 +17,7 @@ export function SessionCard({ email, onAccountDeleted }: SessionCardProps) {
   const dispatch = useAppDispatch();
   const { failure, isRunning, runTask, clearFailure } = useTask();
   const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
-  // An open dialog would cover the Sign-in screen that a 401 opens.
+  // The Sign-in screen that a 401 requests opens only once this dialog has closed.
   const openDialog = failure?.code === 'signInRequired' ? null : dialog;
 
   function showDialog(name: typeof dialog) {

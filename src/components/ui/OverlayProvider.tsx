@@ -14,6 +14,8 @@ const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(
   () => {},
 );
 
+const IsOverlayOpenContext = createContext(false);
+
 /** Draws sheets and dialogs above `children`, which screen readers skip while one is open. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [overlayCount, setOverlayCount] = useState(0);
@@ -27,7 +29,9 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
           importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
           style={styles.content}
         >
-          {children}
+          <IsOverlayOpenContext value={isCovered}>
+            {children}
+          </IsOverlayOpenContext>
         </View>
       </BottomSheetModalProvider>
     </OverlayCountContext>
@@ -43,6 +47,10 @@ export function useOverlayRegistration(isOpen: boolean): void {
       return () => setOverlayCount(count => count - 1);
     }
   }, [isOpen, setOverlayCount]);
+}
+
+export function useIsOverlayOpen(): boolean {
+  return use(IsOverlayOpenContext);
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

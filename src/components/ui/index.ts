@@ -13,7 +13,7 @@ export { Mascot } from './Mascot';
 export { NameDialog } from './NameDialog';
 export { Notice } from './Notice';
 export { NumberField } from './NumberField';
-export { OverlayProvider } from './OverlayProvider';
+export { OverlayProvider, useIsOverlayOpen } from './OverlayProvider';
 export { commitPendingEdit } from './pendingEdit';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
