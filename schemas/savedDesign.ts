@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common';
+import { nameBatchSchema } from './nameBatch';
 
 /** This device's copy. Its `name` and `updatedAt` replace those in the file, which never changes. */
 const localCopySchema = z.object({
@@ -39,6 +40,8 @@ const savedDesignSchema = z.object({
   sentUpdatedAt: timestampSchema.nullable(),
   /** Hidden, and kept until the backend has deleted it too. */
   isDeleted: z.boolean(),
+  /** With `isDeleted`: another device's edit, which must be copied before the deletion is sent. */
+  hasUnseenEdit: z.boolean().optional(),
 });
 export type SavedDesign = z.infer<typeof savedDesignSchema>;
 
@@ -47,6 +50,8 @@ export const designLibrarySchema = z.object({
   designs: z.array(savedDesignSchema),
   /** The position in the backend's change feed. */
   cursor: z.string().optional(),
+  /** The unfinished name batches that a sign-out hid, oldest first. */
+  hiddenBatches: z.array(nameBatchSchema).optional(),
 });
 export type DesignLibrary = z.infer<typeof designLibrarySchema>;
 

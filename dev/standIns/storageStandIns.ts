@@ -4,7 +4,10 @@ import type {
 } from '../../src/services/storageServices';
 
 /** The part of the browser's `localStorage` that the stand-ins use. */
-type SyncStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
+type SyncStorage = Pick<
+  Storage,
+  'getItem' | 'setItem' | 'removeItem' | 'key' | 'length'
+>;
 
 const SECRETS_KEY = 'keychain';
 
@@ -14,6 +17,10 @@ export function createMemoryStorage(): SyncStorage {
     getItem: key => items.get(key) ?? null,
     setItem: (key, value) => items.set(key, value),
     removeItem: key => items.delete(key),
+    key: index => [...items.keys()][index] ?? null,
+    get length() {
+      return items.size;
+    },
   };
 }
 
@@ -22,6 +29,10 @@ export function createKeyValueStorage(storage: SyncStorage): KeyValueStorage {
     getItem: async key => storage.getItem(key),
     setItem: async (key, value) => storage.setItem(key, value),
     removeItem: async key => storage.removeItem(key),
+    getAllKeys: async () =>
+      Array.from({ length: storage.length }, (_, index) =>
+        storage.key(index),
+      ).filter(key => key !== null),
   };
 }
 

@@ -6,6 +6,8 @@ import type { KeyValueStorage } from '../services/storageServices';
 /** The format version of every persisted slice. A change of format adds a migration here. */
 const STORED_STATE_VERSION = 1;
 
+const ARCHIVE_KEY_PREFIX = 'backup:';
+
 const envelopeSchema = z.object({
   _persist: z.object({ version: z.literal(STORED_STATE_VERSION) }),
 });
@@ -41,9 +43,22 @@ export async function archiveStoredSlice(
   const storageKey = getStorageKey(sliceName);
   const storedText = await storage.getItem(storageKey);
   if (storedText !== null) {
-    await storage.setItem(`backup:${sliceName}:${Date.now()}`, storedText);
+    await storage.setItem(
+      `${ARCHIVE_KEY_PREFIX}${sliceName}:${Date.now()}`,
+      storedText,
+    );
     await storage.removeItem(storageKey);
   }
+}
+
+/** Returns the text of every value that `archiveStoredSlice` has set aside. */
+export async function readArchivedSlices(storage: KeyValueStorage) {
+  const keys = await storage.getAllKeys();
+  return Promise.all(
+    keys
+      .filter(key => key.startsWith(ARCHIVE_KEY_PREFIX))
+      .map(key => storage.getItem(key)),
+  );
 }
 
 interface PersistOptions {

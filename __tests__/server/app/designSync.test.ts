@@ -17,6 +17,8 @@ import {
 import { setUpBackend } from '../support/testBackend';
 import { createDevice } from '../support/testDevice';
 
+const RECOVERED_NAME = 'Coaster (recovered changes)';
+
 const backend = setUpBackend();
 let phone;
 
@@ -273,17 +275,45 @@ describe('two devices', () => {
 
     await syncBoth();
 
-    expect(await tablet.listShapes('Coaster')).toEqual(['ring', 'star']);
+    expect(await tablet.listShapes(RECOVERED_NAME)).toEqual(['ring', 'star']);
   });
 
-  it("keeps the other device's edit of a design that was deleted offline", async () => {
-    phone.setOffline(true);
-    await deleteDesign(phone, 'Coaster');
-    await addShapeAndSave(tablet, 'heart');
+  describe('a design that was deleted offline and edited on the other device', () => {
+    beforeEach(async () => {
+      phone.setOffline(true);
+      await deleteDesign(phone, 'Coaster');
+      await addShapeAndSave(tablet, 'heart');
+    });
 
-    await syncBoth();
+    it('stays deleted on both devices', async () => {
+      await syncBoth();
 
-    expect(await phone.listShapes('Coaster')).toEqual(['ring', 'heart']);
+      expect([phone.listNames(), tablet.listNames()]).toEqual([
+        [RECOVERED_NAME],
+        [RECOVERED_NAME],
+      ]);
+    });
+
+    it('keeps the edit as a new design', async () => {
+      await syncBoth();
+
+      expect(await tablet.listShapes(RECOVERED_NAME)).toEqual([
+        'ring',
+        'heart',
+      ]);
+    });
+
+    it('keeps the edit on the backend until it can be downloaded', async () => {
+      failRequests(phone, /^GET \/designs/, 'timeout');
+
+      await phone.sync();
+      await tablet.sync();
+
+      expect([phone.listNames(), tablet.listNames()]).toEqual([
+        [],
+        ['Coaster'],
+      ]);
+    });
   });
 
   it('marks the open draft as unsaved when the other device deletes its design', async () => {

@@ -1,9 +1,12 @@
 import sharp from 'sharp';
 import { createCachedAccountState } from '../../../dev/browser/cachedAccount';
 import { createShapeObject } from '../../../src/engine/design/shapeObject';
-import { createStore } from '../../../src/store';
+import { archiveUnreadableSlices, createStore } from '../../../src/store';
 import { createCopyName } from '../../../src/store/designs/designNames';
-import { selectSavedDesigns } from '../../../src/store/designs/designSelectors';
+import {
+  selectLinkedDesign,
+  selectSavedDesigns,
+} from '../../../src/store/designs/designSelectors';
 import {
   deleteSavedDesign,
   duplicateSavedDesign,
@@ -17,6 +20,7 @@ import {
   addObjects,
   startNewDesign,
 } from '../../../src/store/editor/draftThunks';
+import { flushState } from '../../../src/store/flushState';
 import { importImageBytes } from '../../../src/store/photo/addImage';
 import {
   endSession,
@@ -139,6 +143,19 @@ describe('saving', () => {
     expect(await listSavedShapes()).toEqual(['ring']);
   });
 
+  it('keeps the link of a design that was opened during a save', async () => {
+    const [{ id }] = listDesigns();
+    store.dispatch(startNewDesign());
+    addShape('star');
+    jest
+      .spyOn(services.imageCodec, 'encodeFile')
+      .mockImplementation(() => store.dispatch(openSavedDesign(id)));
+
+    await store.dispatch(saveDraft('Star'));
+
+    expect(selectLinkedDesign(store.getState()).id).toBe(id);
+  });
+
   it('saves without a thumbnail when none can be made', async () => {
     jest
       .spyOn(services.imageCodec, 'encodeFile')
@@ -244,6 +261,17 @@ describe('removeUnusedMedia', () => {
     await services.storage.removeItem('persist:designs');
     store = await createStore(services);
     store.dispatch(startNewDesign());
+
+    expect(await isKept(path)).toBe(true);
+  });
+
+  it('keeps the photo of a draft that was archived as unreadable', async () => {
+    const path = await addPhoto();
+    await store.dispatch(flushState());
+    const storedText = await services.storage.getItem('persist:editor');
+    await services.storage.setItem('persist:editor', storedText.slice(0, -1));
+    await archiveUnreadableSlices(services);
+    store = await createStore(services);
 
     expect(await isKept(path)).toBe(true);
   });

@@ -3,7 +3,12 @@ import type {
   SessionResponse,
 } from '../../../schemas/api/auth';
 import { getSessionTokenKey } from '../../services/api/sessionTokens';
-import { closeOwnedDraft, removeUserDesigns } from '../designs/ownerChange';
+import { restoreHiddenBatch } from '../designs/hiddenBatches';
+import {
+  assertNoActiveBurn,
+  hideUserWork,
+  removeUserDesigns,
+} from '../designs/ownerChange';
 import { flushState } from '../flushState';
 import { endSession, selectUser, startSession } from '../slices/accountSlice';
 import type { AppThunk } from '../types';
@@ -23,6 +28,7 @@ function storeSession({
     }
     await keychain.setSecret(getSessionTokenKey(user.id), token);
     dispatch(startSession({ user, entitlement, clockMs: Date.now() }));
+    await dispatch(restoreHiddenBatch());
     await dispatch(flushState());
     dispatch(updateAccountInBackground());
   };
@@ -80,7 +86,8 @@ export function signOut(): AppThunk<Promise<void>> {
     if (!user) {
       return;
     }
-    await dispatch(closeOwnedDraft(user.id));
+    assertNoActiveBurn(getState());
+    await dispatch(hideUserWork(user.id));
     const tokenKey = getSessionTokenKey(user.id);
     const token = await keychain.getSecret(tokenKey);
     await keychain.removeSecret(tokenKey);
@@ -97,7 +104,8 @@ export function signOut(): AppThunk<Promise<void>> {
 
 /** Changes nothing on the device unless the backend has deleted the account. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { keychain }) => {
+  return async (dispatch, getState, { keychain }) => {
+    assertNoActiveBurn(getState());
     const userId = dispatch(requireUserId());
     await dispatch(getAccountApi()).deleteAccount();
     dispatch(endSession());

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../../schemas/material';
 import { i18n } from '../../localization/i18n';
 
-type CopyKind = 'copy' | 'conflict' | 'unsaved';
+type CopyKind = 'copy' | 'conflict' | 'recovered' | 'unsaved';
 
 /** Shortens `name` by whole characters where the suffix would not fit. */
 export function createCopyName(name: string, kind: CopyKind): string {

@@ -6,6 +6,7 @@ import type {
   SavedDesign,
   Thumbnail,
 } from '../../../schemas/savedDesign';
+import { createCopyName } from './designNames';
 
 export function findDesign(library: DesignLibrary, id: string) {
   return library.designs.find(design => design.id === id);
@@ -62,8 +63,8 @@ export function confirmUpload(design: SavedDesign, remote: RemoteCopy): void {
 }
 
 /**
- * Applies one entry of the change feed. An edit always outlives another device's deletion:
- * an unsynced one moves to `copyId`, and a synced one cancels this device's pending deletion.
+ * Applies one entry of the change feed. A deletion is never undone, but an edit that the deleting
+ * device had not seen becomes a new design: this device's as `copyId`, another's by a sync step.
  */
 export function applyChange(
   library: DesignLibrary,
@@ -73,7 +74,8 @@ export function applyChange(
   const design = findDesign(library, change.id);
   if (change.isDeleted) {
     if (design?.local && hasLocalChanges(design)) {
-      addCopy(library, copyId, design.local, design.thumbnail);
+      const name = createCopyName(design.local.name, 'recovered');
+      addCopy(library, copyId, { ...design.local, name }, design.thumbnail);
     }
     if (design) {
       removeDesign(library, design.id);
@@ -88,8 +90,8 @@ export function applyChange(
   } else if (updatedAt === design.sentUpdatedAt) {
     confirmUpload(design, remote);
   } else {
-    if (revision > (design.remote?.revision ?? 0)) {
-      design.isDeleted = false;
+    if (design.isDeleted && revision > (design.remote?.revision ?? 0)) {
+      design.hasUnseenEdit = true;
     }
     design.remote = remote;
   }

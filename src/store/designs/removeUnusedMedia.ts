@@ -6,6 +6,7 @@ import {
 import { MEDIA_DIRECTORY } from '../../services/mediaFiles';
 import { IMPORT_DIRECTORY } from '../../services/mediaServices';
 import type { FileStore } from '../../services/storageServices';
+import { readArchivedSlices } from '../persistence';
 import type { AppThunk, RootState } from '../types';
 import { selectLibraryDesigns } from './designSelectors';
 import { getSyncQueue } from './syncQueue';
@@ -45,7 +46,7 @@ async function listSavedMedia(files: FileStore, state: RootState) {
  */
 export function removeUnusedMedia(): AppThunk<Promise<void>> {
   return (_dispatch, getState, services) => {
-    const { files } = services;
+    const { files, storage } = services;
     async function removeFiles() {
       const stateAtStart = getState();
       // Listed first, so that a file written from now on is no candidate.
@@ -58,6 +59,7 @@ export function removeUnusedMedia(): AppThunk<Promise<void>> {
       }
       const usedPaths = new Set([
         ...(await listSavedMedia(files, stateAtStart)),
+        ...findMediaPaths((await readArchivedSlices(storage)).join()),
         ...findMediaPaths(JSON.stringify([stateAtStart, getState()])),
       ]);
       for (const path of candidatePaths.filter(file => !usedPaths.has(file))) {

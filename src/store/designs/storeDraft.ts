@@ -8,6 +8,7 @@ import { getArtworkResolver } from '../../services/artworkResolver';
 import { getThumbnailPath, writeDocument } from '../../services/designFiles';
 import { getMaterialLook } from '../../theme/materialLooks';
 import { storeDraftCopy } from '../slices/designsSlice';
+import { selectDraft } from '../slices/editorSlice';
 import { selectMaterialById } from '../slices/materialsSlice';
 import type { AppThunk, RootState } from '../types';
 import { commitChange } from './commitChange';
@@ -66,8 +67,8 @@ export function storeDraft(
       thumbnailUri,
     });
 
-    // Read after the writes, during which a sync can have moved or replaced the linked design.
-    const isStillDraft = getState().designs.draftLink?.draftId === draft.id;
+    // Read after the writes, during which a sync can move the link and the user can replace the draft.
+    const isStillDraft = selectDraft(getState())?.id === draft.id;
     const target =
       isStillDraft && !isNewDesign ? selectLinkedDesign(getState()) : undefined;
     await dispatch(
@@ -75,7 +76,7 @@ export function storeDraft(
         storeDraftCopy({
           userId,
           id: target?.id ?? nanoid(),
-          draftId: draft.id,
+          draftId: isStillDraft ? draft.id : null,
           local: { ...local, updatedAt: createUpdateTime(target) },
           thumbnail,
         }),

@@ -16,6 +16,7 @@ import type { FileStore } from '../../services/storageServices';
 import {
   recordDeletion,
   recordDownload,
+  recordRecovery,
   recordThumbnail,
   recordUpload,
   recordUploadStart,
@@ -126,29 +127,32 @@ async function pushThumbnail(
   );
 }
 
-async function pullThumbnail(
-  { userId, api, files, dispatch }: SyncContext,
-  design: SavedDesign,
+async function downloadThumbnail(
+  { userId, api, files }: SyncContext,
+  { id, remote }: SavedDesign,
 ) {
+  const fileId = nanoid();
+  const bytes = await api.getThumbnail(id);
+  await files.writeBytes(getThumbnailPath(userId, fileId), bytes);
+  return { fileId, revision: requireField(remote).thumbnailRevision };
+}
+
+async function pullThumbnail(context: SyncContext, design: SavedDesign) {
+  const { userId, dispatch } = context;
   const { id } = design;
   const previousFileId = design.thumbnail?.fileId;
-  const thumbnail = {
-    fileId: nanoid(),
-    revision: requireField(design.remote).thumbnailRevision,
-  };
-  const path = getThumbnailPath(userId, thumbnail.fileId);
-  await files.writeBytes(path, await api.getThumbnail(id));
+  const thumbnail = await downloadThumbnail(context, design);
   await dispatch(
     commitChange(recordThumbnail({ userId, id, previousFileId, thumbnail }), [
-      path,
+      getThumbnailPath(userId, thumbnail.fileId),
     ]),
   );
 }
 
 /** The media comes first, so a design that is listed as on the device opens without the internet. */
-async function pullDocument(
-  { userId, api, files, dispatch }: SyncContext,
-  { id }: SavedDesign,
+async function downloadDocument(
+  { userId, api, files }: SyncContext,
+  id: string,
 ) {
   const { revision, ...design } = await api.getDesign(id);
   for (const path of listDesignMedia(design)) {
@@ -157,11 +161,31 @@ async function pullDocument(
     }
   }
   const copy = await writeDocument(files, userId, design);
-  const local = { ...copy, revision, isUploaded: true };
+  return { ...copy, revision, isUploaded: true };
+}
+
+async function pullDocument(context: SyncContext, { id }: SavedDesign) {
+  const { userId, dispatch } = context;
+  const local = await downloadDocument(context, id);
   await dispatch(
     commitChange(recordDownload({ userId, id, local }), [
       getDocumentPath(userId, local.fileId),
     ]),
+  );
+}
+
+async function recoverUnseenEdit(context: SyncContext, design: SavedDesign) {
+  const { userId, dispatch } = context;
+  const { id, remote } = design;
+  const copy = await downloadDocument(context, id);
+  const local = { ...copy, name: createCopyName(copy.name, 'recovered') };
+  const thumbnail = remote?.thumbnailRevision
+    ? await downloadThumbnail(context, design)
+    : null;
+  await dispatch(
+    commitChange(
+      recordRecovery({ userId, id, copyId: nanoid(), local, thumbnail }),
+    ),
   );
 }
 
@@ -180,11 +204,16 @@ function canPull(design: SavedDesign): boolean {
   return !design.isDeleted && !hasLocalChanges(design);
 }
 
-/** In the order of a run. Deletions come first because they free quota for the uploads. */
+/** In the order of a run. Deletions come early because they free quota for the uploads. */
 export const SYNC_STEPS: SyncStep[] = [
   {
+    needsPro: true,
+    isNeeded: design => design.hasUnseenEdit === true,
+    runStep: recoverUnseenEdit,
+  },
+  {
     needsPro: false,
-    isNeeded: design => design.isDeleted,
+    isNeeded: design => design.isDeleted && !design.hasUnseenEdit,
     runStep: pushDeletion,
   },
   {

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { DesignChange } from '../../../schemas/api/designs';
+import type { NameBatch } from '../../../schemas/nameBatch';
 import {
   designLibrarySchema,
   draftLinkSchema,
@@ -34,6 +35,7 @@ export interface DesignKey {
   id: string;
 }
 type DesignAction<Fields = object> = PayloadAction<DesignKey & Fields>;
+type StoredCopy = { local: LocalCopy; thumbnail: Thumbnail | null };
 
 function getLibrary(state: DesignsState, userId: string) {
   state.librariesByUserId[userId] ??= { designs: [] };
@@ -62,13 +64,7 @@ const designsSlice = createSlice({
     /** Creates the design, or replaces its content on the revision that it has. */
     storeDraftCopy(
       state,
-      {
-        payload,
-      }: DesignAction<{
-        draftId: string;
-        local: LocalCopy;
-        thumbnail: Thumbnail | null;
-      }>,
+      { payload }: DesignAction<StoredCopy & { draftId: string | null }>,
     ) {
       const { userId, id, draftId, local, thumbnail } = payload;
       const design = getDesign(state, payload);
@@ -78,7 +74,15 @@ const designsSlice = createSlice({
       } else {
         addDesign(getLibrary(state, userId), { id, local, thumbnail });
       }
-      state.draftLink = { draftId, userId, designId: id };
+      if (draftId) {
+        state.draftLink = { draftId, userId, designId: id };
+      }
+    },
+    setHiddenBatches(
+      state,
+      { payload }: PayloadAction<{ userId: string; batches: NameBatch[] }>,
+    ) {
+      getLibrary(state, payload.userId).hiddenBatches = payload.batches;
     },
     setDesignName(
       state,
@@ -160,6 +164,18 @@ const designsSlice = createSlice({
         relinkDraft(state, payload, copyId);
       }
     },
+    /** Another device's edit of a deleted design becomes a design of its own. */
+    recordRecovery(
+      state,
+      { payload }: DesignAction<StoredCopy & { copyId: string }>,
+    ) {
+      const { userId, copyId, local, thumbnail } = payload;
+      const design = getDesign(state, payload);
+      if (design) {
+        addCopy(getLibrary(state, userId), copyId, local, thumbnail);
+        design.hasUnseenEdit = false;
+      }
+    },
     recordUploadStart(state, { payload }: DesignAction<{ updatedAt: string }>) {
       const design = getDesign(state, payload);
       if (design) {
@@ -210,12 +226,14 @@ const designsSlice = createSlice({
 export const {
   linkDraft,
   storeDraftCopy,
+  setHiddenBatches,
   setDesignName,
   copyDesign,
   markDesignDeleted,
   recordDeletion,
   applyChanges,
   splitConflict,
+  recordRecovery,
   recordUploadStart,
   recordUpload,
   recordDownload,
