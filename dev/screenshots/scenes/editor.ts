@@ -105,3 +105,26 @@ export const drawHeart: Scene = async ({ openApp, capture }) => {
   await app.tap('Done');
   await capture('drawing');
 };
+
+export const browseArt: Scene = async ({ openApp, capture }) => {
+  const app = await openApp();
+  await openNewDesign(app);
+  await chooseMaterial(app, 'Slate');
+  await selectTool(app, 'Art');
+  await capture('art');
+  const searchField = app.page.getByRole('dialog').locator('input');
+  await searchField.fill('zeppelin');
+  await app.waitForText('zeppelin');
+  await capture('art-no-match');
+  await searchField.fill('cat');
+  await app.tap('Cat');
+  await waitForSheetToClose(app);
+  await app.tap('Cut', 'radio');
+  await app.page.getByText("Slate can't be cut").scrollIntoViewIfNeeded();
+  await capture('cut-on-slate');
+  for (let copyIndex = 0; copyIndex < 8; copyIndex++) {
+    await app.tap('Duplicate');
+  }
+  await app.tap('Layers');
+  await capture('layers-long');
+};

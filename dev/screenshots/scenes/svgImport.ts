@@ -1,4 +1,4 @@
-import { openNewDesign } from '../../browser/editorSteps';
+import { chooseMaterial, openNewDesign } from '../../browser/editorSteps';
 import type { AppSession } from '../../browser/openApp';
 import {
   confirmSvgImport,
@@ -26,6 +26,9 @@ export const showReview: Scene = async ({ openApp, capture }) => {
   await capture('review');
   await confirmSvgImport(app);
   await capture('selected');
+  await chooseMaterial(app, 'Slate');
+  await app.page.getByText("Slate can't be cut").scrollIntoViewIfNeeded();
+  await capture('cut-on-slate');
 };
 
 export const showPrompts: Scene = async ({ openApp, capture }) => {

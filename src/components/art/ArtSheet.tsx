@@ -52,6 +52,7 @@ function ArtBrowser({ onSelect }: Pick<ArtSheetProps, 'onSelect'>) {
         <ScrollView
           horizontal
           role="radiogroup"
+          aria-label={t('art.category')}
           showsHorizontalScrollIndicator={false}
           style={styles.categories}
           contentContainerStyle={styles.categoryRow}

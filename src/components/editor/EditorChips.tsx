@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../hooks/store';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeItemSize } from '../../localization/measurements';
@@ -8,6 +8,9 @@ import { selectDraftMaterial } from '../../store/editor/sceneSelectors';
 import { MaterialSwatch } from '../piece/MaterialSwatch';
 import { Chip, IconButton, Row } from '../ui';
 import type { EditorSheetName } from './useEditorActions';
+
+/** A longer material name needs the chevrons' width. */
+const MAX_SHORT_NAME_LENGTH = 7;
 
 interface EditorChipsProps {
   onOpenSheet(sheetName: EditorSheetName): void;
@@ -26,6 +29,8 @@ export function EditorChips({
   const preset = useAppSelector(selectDraftMaterial);
   const item = useAppSelector(selectItem);
   const itemSize = item && describeItemSize(item);
+  const hasChevron =
+    !isCompact && (preset?.name.length ?? Infinity) <= MAX_SHORT_NAME_LENGTH;
   return (
     <Row align="flex-start" style={style}>
       <Row shouldWrap={hasLargeText} style={styles.chips}>
@@ -43,7 +48,7 @@ export function EditorChips({
                 shape="circle"
               />
             }
-            hasChevron={!isCompact}
+            hasChevron={hasChevron}
             onPress={() => onOpenSheet('material')}
           />
         ) : (
@@ -53,15 +58,17 @@ export function EditorChips({
             onPress={() => onOpenSheet('material')}
           />
         )}
-        <Chip
-          label={itemSize ?? t('editor.fit.title')}
-          accessibilityLabel={
-            itemSize && t('editor.chips.fitWithItem', { size: itemSize })
-          }
-          icon="scan-outline"
-          hasChevron={!isCompact}
-          onPress={() => onOpenSheet('fit')}
-        />
+        <View style={styles.fitChip}>
+          <Chip
+            label={itemSize ?? t('editor.fit.title')}
+            accessibilityLabel={
+              itemSize && t('editor.chips.fitWithItem', { size: itemSize })
+            }
+            icon="scan-outline"
+            hasChevron={hasChevron}
+            onPress={() => onOpenSheet('fit')}
+          />
+        </View>
       </Row>
       <IconButton
         icon="layers-outline"
@@ -73,4 +80,8 @@ export function EditorChips({
   );
 }
 
-const styles = StyleSheet.create({ chips: { flex: 1 } });
+const styles = StyleSheet.create({
+  chips: { flex: 1 },
+  // Only the material's name is shortened: a shortened size would misstate the item.
+  fitChip: { maxWidth: '100%' },
+});

@@ -15,7 +15,7 @@ import type { EditorActions } from './useEditorActions';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const SIDE_WIDTH_RATIO = 0.35;
-const MIN_SIDE_WIDTH = 310;
+const MIN_SIDE_WIDTH = 324;
 const MAX_SIDE_WIDTH = 410;
 const MIN_BED_MAP_WINDOW_HEIGHT = 640;
 
@@ -64,45 +64,43 @@ export function TabletLayout({ actions }: { actions: EditorActions }) {
   }
 
   return (
-    <Row
-      align="stretch"
-      gap={Spacing.md}
+    <View
       style={[
         styles.body,
         { paddingBottom: Spacing.lg + (isKeyboardVisible ? 0 : insets.bottom) },
       ]}
     >
-      {hasToolRail && (
-        <Card style={styles.rail}>
-          <ScrollView showsVerticalScrollIndicator={false}>
-            {toolbar}
-          </ScrollView>
-        </Card>
-      )}
-      <View style={[styles.column, styles.fill]}>
+      <Row align="stretch" gap={Spacing.md} style={styles.fill}>
+        {hasToolRail && (
+          <Card style={styles.rail}>
+            <ScrollView showsVerticalScrollIndicator={false}>
+              {toolbar}
+            </ScrollView>
+          </Card>
+        )}
         <EditorCanvas
           drawSession={drawSession}
           onFit={() => openSheet('fit')}
           style={styles.canvas}
         />
-        {!hasToolRail && <Card style={styles.toolRow}>{toolbar}</Card>}
-      </View>
-      <View style={[styles.column, { width: sideWidth }]}>
-        <EditorChips
-          onOpenSheet={openSheet}
-          isCompact={sideWidth < MAX_SIDE_WIDTH}
-        />
-        <Card style={styles.panel}>{renderPanel()}</Card>
-        {height >= MIN_BED_MAP_WINDOW_HEIGHT && !isKeyboardVisible && (
-          <BedMapCard />
-        )}
-      </View>
-    </Row>
+        <View style={[styles.column, { width: sideWidth }]}>
+          <EditorChips
+            onOpenSheet={openSheet}
+            isCompact={sideWidth < MAX_SIDE_WIDTH}
+          />
+          <Card style={styles.panel}>{renderPanel()}</Card>
+          {height >= MIN_BED_MAP_WINDOW_HEIGHT && !isKeyboardVisible && (
+            <BedMapCard />
+          )}
+        </View>
+      </Row>
+      {!hasToolRail && <Card style={styles.toolRow}>{toolbar}</Card>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, paddingHorizontal: Spacing.lg },
+  body: { flex: 1, gap: Spacing.md, paddingHorizontal: Spacing.lg },
   fill: { flex: 1 },
   column: { gap: Spacing.md },
   rail: { width: 76, padding: Spacing.sm },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ImageObject } from '../../../schemas/designObject';
 import { useAppDispatch } from '../../hooks/store';
 import { useProGate } from '../../hooks/useProGate';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeFailure } from '../../localization/describeError';
 import {
   editImage,
@@ -30,7 +29,6 @@ export function PhotoEnhancements({
 }: PhotoEnhancementsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { hasLargeText } = useWindowLayout();
   const { hasPro, runWithPro } = useProGate();
   const { progress, failure, runTask, cancelTask } = useAbortableTask();
   const [isMaskOpen, setIsMaskOpen] = useState(false);
@@ -74,7 +72,7 @@ export function PhotoEnhancements({
   }
   return (
     <>
-      <Row align="stretch" gap={6} shouldWrap={hasLargeText}>
+      <Row align="stretch" gap={6} shouldWrap>
         <FeatureToggle
           label={t('photo.laserReady')}
           icon="sparkles"

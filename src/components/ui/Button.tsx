@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: Radius.pill,
   },
   large: { minHeight: 56 },
-  small: { minHeight: MIN_TOUCH_SIZE },
+  small: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1 },
 });

@@ -4,10 +4,8 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../../hooks/store';
 import { useEdit } from '../../../hooks/useEdit';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import {
-  CUT_LINE_OFFSET_RANGE_MM,
-  DEFAULT_CUT_LINE_OFFSET_MM,
-} from '../../../services/pathObjects';
+import { CUT_LINE_OFFSET_RANGE_MM } from '../../../services/pathObjects';
+import { selectProposedCutLineOffsetMm } from '../../../store/editor/cutLineOffset';
 import { addCutLine } from '../../../store/editor/insertThunks';
 import { selectItem } from '../../../store/editor/placement';
 import {
@@ -33,16 +31,18 @@ const ROTATION_RANGE_DEG = { min: -360, max: 360 };
 function CutLineControls({ fieldStyle }: { fieldStyle: ViewStyle }) {
   const { t } = useTranslation();
   const runEdit = useEdit();
-  const [offsetMm, setOffsetMm] = useState(DEFAULT_CUT_LINE_OFFSET_MM);
+  const proposedOffsetMm = useAppSelector(selectProposedCutLineOffsetMm);
+  const [typedOffsetMm, setTypedOffsetMm] = useState<number | null>(null);
   // A screen reader commits the field and presses the button with no render between the two.
-  const offsetRef = useRef(offsetMm);
+  const typedOffsetRef = useRef(typedOffsetMm);
   /** Null unless a cut line is being computed. */
   const [controller, setController] = useState<AbortController | null>(null);
 
   async function submitCutLine() {
     const newController = new AbortController();
     setController(newController);
-    await runEdit(addCutLine(offsetRef.current, newController.signal));
+    const offsetMm = typedOffsetRef.current ?? proposedOffsetMm;
+    await runEdit(addCutLine(offsetMm, newController.signal));
     setController(null);
   }
 
@@ -51,11 +51,11 @@ function CutLineControls({ fieldStyle }: { fieldStyle: ViewStyle }) {
       <NumberField
         label={t('editor.selection.cutLineOffset')}
         unit={t('common.units.mm')}
-        value={offsetMm}
+        value={typedOffsetMm ?? proposedOffsetMm}
         range={CUT_LINE_OFFSET_RANGE_MM}
         onCommit={value => {
-          offsetRef.current = value;
-          setOffsetMm(value);
+          typedOffsetRef.current = value;
+          setTypedOffsetMm(value);
         }}
         style={fieldStyle}
       />

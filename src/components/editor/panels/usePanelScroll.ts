@@ -1,20 +1,15 @@
 import { useRef, useState } from 'react';
-import {
-  TextInput,
-  type LayoutChangeEvent,
-  type ScrollView,
-  type ScrollViewProps,
-  type View,
+import type {
+  LayoutChangeEvent,
+  ScrollView,
+  ScrollViewProps,
 } from 'react-native';
 import { Spacing } from '../../../theme';
-
-/** From the top of an input to the top of its field, with a gap. */
-const FIELD_LABEL_HEIGHT = 28;
+import { centerFocusedField } from '../../ui';
 
 /** Scrolls a panel between its main section and the options below it, and keeps the focused field in view. */
 export function usePanelScroll() {
   const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
   const [panelHeight, setPanelHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [mainSectionHeight, setMainSectionHeight] = useState(0);
@@ -24,19 +19,6 @@ export function usePanelScroll() {
     contentHeight - panelHeight,
   );
 
-  /** The keyboard makes the panel shorter, which can leave the focused field outside it. */
-  function revealFocusedField() {
-    if (contentRef.current) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_x, y) =>
-          scrollRef.current?.scrollTo({
-            y: Math.max(0, y - FIELD_LABEL_HEIGHT),
-          }),
-      );
-    }
-  }
-
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 100,
@@ -44,8 +26,9 @@ export function usePanelScroll() {
     onScroll: ({ nativeEvent }) =>
       setIsAtOptions(nativeEvent.contentOffset.y > optionsY / 2),
     onLayout({ nativeEvent: { layout } }) {
-      if (layout.height < panelHeight) {
-        revealFocusedField();
+      // The keyboard makes the panel shorter, which can leave the focused field outside it.
+      if (layout.height < panelHeight && scrollRef.current) {
+        centerFocusedField(scrollRef.current);
       }
       setPanelHeight(layout.height);
     },
@@ -53,7 +36,6 @@ export function usePanelScroll() {
 
   return {
     scrollRef,
-    contentRef,
     scrollProps,
     measureMainSection: ({ nativeEvent }: LayoutChangeEvent) =>
       setMainSectionHeight(nativeEvent.layout.height),
