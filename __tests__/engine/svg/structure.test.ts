@@ -194,6 +194,18 @@ describe('clipping', () => {
     expect(measureEngravedArea(layers)).toBeCloseTo(Math.PI * 100, 0);
   });
 
+  it.each([
+    ['inside the clip', 'M0 0H99L50 99H0z', 400],
+    ['in a hole of the clip', 'M0 0H99V99H0zM5 5V50H50V5z', 0],
+    ['round a hole of the clip', 'M0 0H99V99H0zM12 12V14H14V12z', 396],
+  ])('measures a shape %s', async (_, pathData, expectedArea) => {
+    const { layers } = await resolvePage(
+      `<clipPath id="c"><path d="${pathData}"/></clipPath><rect x="10" y="10" width="20" height="20" clip-path="url(#c)"/>`,
+    );
+
+    expect(measureEngravedArea(layers)).toBeCloseTo(expectedArea + PIN_AREA, 1);
+  });
+
   it('applies the clips of all ancestors', async () => {
     const clips =
       '<clipPath id="a"><rect width="25" height="99"/></clipPath><clipPath id="b"><rect width="99" height="24"/></clipPath>';

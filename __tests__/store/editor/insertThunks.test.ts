@@ -102,6 +102,15 @@ it('puts a cut line round the selection at the offset', async () => {
   expect(cutLine.w_mm).toBeCloseTo(square.w_mm + 6, 1);
 });
 
+it('adds no cut line once it is cancelled', async () => {
+  await editor.dispatch(addShape('rectangle', false));
+
+  const result = editor.dispatch(addCutLine(3, AbortSignal.abort()));
+
+  await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+  expect(editor.getDraft().objects).toHaveLength(1);
+});
+
 describe('drawing', () => {
   const drawLine = (tool, width_mm, y) =>
     editor.dispatch(

@@ -1,5 +1,15 @@
-import { calculateBounds, intersectsBounds } from './bounds';
+import { calculateBounds, getBoundsCenter, intersectsBounds } from './bounds';
+import { containsPoint } from './polygon';
 import type { Bounds, Coordinates } from './types';
+
+/** A ring is cropped again at each level of tiles, and most levels only need its bounds. */
+const boundsByRing = new WeakMap<Coordinates, Bounds | null>();
+
+function getRingBounds(ring: Coordinates): Bounds | null {
+  const bounds = boundsByRing.get(ring) ?? calculateBounds([ring]);
+  boundsByRing.set(ring, bounds);
+  return bounds;
+}
 
 /** Keeps the part where `sign · (coordinate − limit)` is not negative, by Sutherland–Hodgman. */
 function cropToHalfPlane(
@@ -32,11 +42,14 @@ function cropToHalfPlane(
   return cropped;
 }
 
-/** Keeps every winding number inside `window` and clears those outside, far faster than Clipper. */
+/**
+ * Keeps every winding number inside `window` and clears those outside, far faster than Clipper.
+ * `rings` must not be mutated afterwards.
+ */
 export function cropRings(rings: Coordinates[], window: Bounds): Coordinates[] {
   const croppedRings: Coordinates[] = [];
   for (let ring of rings) {
-    const bounds = calculateBounds([ring]);
+    const bounds = getRingBounds(ring);
     if (!bounds || !intersectsBounds(bounds, window)) {
       continue;
     }
@@ -57,4 +70,25 @@ export function cropRings(rings: Coordinates[], window: Bounds): Coordinates[] {
     }
   }
   return croppedRings;
+}
+
+function runsAlongSides(ring: Coordinates, window: Bounds): boolean {
+  return ring.every((x, index) => {
+    const y = ring[index + 1];
+    const next = (index + 2) % ring.length;
+    return (
+      index % 2 === 1 ||
+      (x === ring[next] && (x === window.minX || x === window.maxX)) ||
+      (y === ring[next + 1] && (y === window.minY || y === window.maxY))
+    );
+  });
+}
+
+/** True when `rings` fill `window` and none of their edges enters it. */
+export function coversBounds(rings: Coordinates[], window: Bounds): boolean {
+  const croppedRings = cropRings(rings, window);
+  return (
+    croppedRings.every(ring => runsAlongSides(ring, window)) &&
+    containsPoint(croppedRings, getBoundsCenter(window))
+  );
 }

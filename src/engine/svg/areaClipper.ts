@@ -12,7 +12,7 @@ import {
   unionRings,
   type FillRuleName,
 } from '../geometry/clipper';
-import { cropRings } from '../geometry/cropRings';
+import { coversBounds, cropRings } from '../geometry/cropRings';
 import { countVertices, listCoordinates } from '../geometry/polygon';
 import type { Bounds, Coordinates, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
@@ -28,6 +28,7 @@ export interface AreaClipper {
   normalize(rings: Rings, fillRule: FillRuleName): Promise<Rings>;
   intersect(subject: Rings, clip: Rings): Promise<Rings>;
   subtract(subject: Rings, clip: Rings): Promise<Rings>;
+  coversBounds(rings: Rings, bounds: Bounds): boolean;
   clipLines(
     polylines: Polyline[],
     clip: Rings,
@@ -97,6 +98,10 @@ export function createAreaClipper(slicer: TimeSlicer): AreaClipper {
       combineInTiles(subject => unionRings(subject, fillRule), rings, []),
     intersect: (subject, clip) => combineInTiles(intersectRings, subject, clip),
     subtract: (subject, clip) => combineInTiles(subtractRings, subject, clip),
+    coversBounds(rings, bounds) {
+      countWork(CROP_COST_RATIO * countVertices(rings));
+      return coversBounds(rings, bounds);
+    },
     clipLines(polylines, clip, keptSide) {
       countWork(
         countVertices(listCoordinates(polylines)) + countVertices(clip),

@@ -62,7 +62,8 @@ export async function clipArea(
   if (!bounds || !region.bounds) {
     return [];
   }
-  return isInsideRegion(region, bounds)
+  return isInsideRegion(region, bounds) ||
+    clipper.coversBounds(region.rings, bounds)
     ? rings
     : clipper.intersect(cropRings(rings, region.bounds), region.rings);
 }

@@ -8,6 +8,7 @@ import { createTimeSlicer, type TaskOptions } from '../task';
 import { createAreaClipper } from './areaClipper';
 import { EDGE_MARGIN } from './clipRegion';
 import { createKnockOuts } from './knockOuts';
+import { createOcclusionGrid } from './occlusionGrid';
 import { packFillLayers, type Area } from './packFillLayers';
 import { getColorKey } from './palette';
 import type { OperationsByColor, SvgDrawing, SvgPaint } from './types';
@@ -62,11 +63,9 @@ export async function composeLayers(
       : getOperation(paint) !== 'engrave');
   const hidesLines = (paint: SvgPaint) =>
     paint.isOpaque && !paint.stroke && getOperation(paint) === 'ignore';
-  const areaKnockOuts = createKnockOuts(
-    paints.filter(hidesEngraving),
-    extent,
-    clipper,
-  );
+  const hidingPaints = paints.filter(hidesEngraving);
+  const areaKnockOuts = createKnockOuts(hidingPaints, extent, clipper);
+  const occlusionGrid = createOcclusionGrid(extent);
   const lineKnockOuts = createKnockOuts(
     paints.filter(hidesLines),
     extent,
@@ -76,6 +75,17 @@ export async function composeLayers(
   const areas: Area[] = [];
   const lines: Record<LineOperation, Polyline[][]> = { score: [], cut: [] };
   const outlinedRingsByColor = new Map<string, Coordinates[][]>();
+
+  /** In a stack of shapes most are buried, and culling those spares their knock-outs. Call it front to back. */
+  function cullPaint(paint: SvgPaint): boolean {
+    const isSolid = getOperation(paint) === 'engrave' || hidesEngraving(paint);
+    return (
+      hidingPaints.length > 0 &&
+      isSolid &&
+      !paint.stroke?.isHairline &&
+      !occlusionGrid.addArea(paint.rings, paint.bounds)
+    );
+  }
 
   async function addEngravedArea(paint: SvgPaint): Promise<void> {
     const { stroke, isOriented } = paint;
@@ -126,11 +136,13 @@ export async function composeLayers(
   for (let index = paints.length - 1; index >= 0; index--) {
     const paint = paints[index];
     const operation = getOperation(paint);
-    if (operation === 'engrave') {
+    const isCulled = cullPaint(paint);
+    const isFollowed = operation === 'score' || operation === 'cut';
+    if (operation === 'engrave' && !isCulled) {
       await addEngravedArea(paint);
-    } else if (operation !== 'ignore' && !paint.stroke) {
+    } else if (isFollowed && !paint.stroke) {
       await addOutlinedFill(paint);
-    } else if (operation !== 'ignore') {
+    } else if (isFollowed) {
       const isEdgeOfOwnFill = [paints[index - 1], paints[index + 1]].some(
         other =>
           other?.shapeIndex === paint.shapeIndex &&
@@ -140,7 +152,7 @@ export async function composeLayers(
         lines[operation].push(await listVisibleLines(paint));
       }
     }
-    if (hidesEngraving(paint)) {
+    if (hidesEngraving(paint) && !isCulled) {
       areaKnockOuts.add(paint);
     }
     if (hidesLines(paint)) {

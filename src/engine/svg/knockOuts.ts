@@ -9,7 +9,7 @@ import type { SvgPaint } from './types';
 /** The area that hides earlier paints. Add its paints front to back. */
 export interface KnockOuts {
   add(paint: SvgPaint): void;
-  /** Returns oriented rings that are exact inside `bounds`; none when nothing is hidden there. */
+  /** Returns rings that are exact inside `bounds`; none when nothing is hidden there. */
   listRings(bounds: Bounds): Promise<Coordinates[]>;
 }
 
@@ -18,6 +18,8 @@ export interface KnockOuts {
  * deep stack of them costs a later paint no more than its visible edge does.
  */
 interface Cell {
+  /** All that touch the cell, added or not. */
+  paints: SvgPaint[];
   /** Added, but not yet needed by a paint under them. */
   pendingPaints: SvgPaint[];
   rings: Coordinates[];
@@ -46,11 +48,38 @@ export function createKnockOuts(
   const grid = createBoundsGrid(extent, Math.ceil(sideCellCount) || 1);
   const cells = new Map<number, Cell>();
   const orientedRings = new Map<SvgPaint, Coordinates[]>();
+  for (const paint of paints) {
+    for (const cellIndex of grid.listCells(paint.bounds)) {
+      const cell = cells.get(cellIndex) ?? {
+        paints: [],
+        pendingPaints: [],
+        rings: [],
+        listedVertexCount: 0,
+        hasOverlaps: false,
+      };
+      cell.paints.push(paint);
+      cells.set(cellIndex, cell);
+    }
+  }
 
+  function hasNeighbor(paint: SvgPaint): boolean {
+    return grid
+      .listCells(paint.bounds)
+      .some(cellIndex =>
+        cells
+          .get(cellIndex)
+          ?.paints.some(
+            other =>
+              other !== paint && intersectsBounds(other.bounds, paint.bounds),
+          ),
+      );
+  }
+
+  /** Rings of opposite direction would cancel where they overlap. An isolated paint needs no Clipper. */
   async function getOrientedRings(paint: SvgPaint): Promise<Coordinates[]> {
     const rings =
       orientedRings.get(paint) ??
-      (paint.isOriented
+      (paint.isOriented || !hasNeighbor(paint)
         ? paint.rings
         : await clipper.normalize(paint.rings, 'nonzero'));
     orientedRings.set(paint, rings);
@@ -84,14 +113,7 @@ export function createKnockOuts(
   return {
     add(paint) {
       for (const cellIndex of grid.listCells(paint.bounds)) {
-        const cell = cells.get(cellIndex) ?? {
-          pendingPaints: [],
-          rings: [],
-          listedVertexCount: 0,
-          hasOverlaps: false,
-        };
-        cell.pendingPaints.push(paint);
-        cells.set(cellIndex, cell);
+        cells.get(cellIndex)?.pendingPaints.push(paint);
       }
     },
     async listRings(bounds) {
