@@ -41,7 +41,7 @@ async function openSignIn() {
 }
 
 describe('the Pro gate', () => {
-  it('opens the Paywall and sends no job when a free user burns a photo', async () => {
+  it('acceptance check 8: opens the Paywall and sends no job when a free user burns a photo', async () => {
     const app = await backend.openApp();
     await joinLaser(app);
 
@@ -53,7 +53,7 @@ describe('the Pro gate', () => {
     expect(app.simulator.laser.records.uploads).toEqual([]);
   });
 
-  it('starts a 7-day trial through Sign-in, and returns to the confirmation of the burn', async () => {
+  it('acceptance check 9: starts a 7-day trial through Sign-in, and returns to the confirmation of the burn', async () => {
     const user = await backend.createUser();
     const app = await backend.openApp();
     await requestPhotoBurn(app);
@@ -210,6 +210,21 @@ describe('signing in', () => {
 
     await waitForStatus(app, 'Paused');
     expect(await getButton(app, 'Send me a code').count()).toBe(0);
+  });
+
+  it('holds Sign-in back until an open dialog has closed', async () => {
+    const user = await backend.createUser();
+    const app = await backend.openAppAs(user);
+    await app.tap('Account');
+    await app.tap('Sign out');
+    await user.delete('/account');
+
+    await app.setInForeground(true);
+    await app.waitForText('You were signed out');
+    expect(await getButton(app, 'Send me a code').count()).toBe(0);
+    await app.tap('Cancel');
+
+    await getButton(app, 'Send me a code').waitFor();
   });
 
   it('deletes the account after a confirmation', async () => {

@@ -9,7 +9,8 @@ import {
   tapSave,
 } from '../../dev/browser/designSteps';
 import { addShape, openNewDesign } from '../../dev/browser/editorSteps';
-import { getButton } from '../../dev/browser/laserSteps';
+import { completeFirstRun } from '../../dev/browser/homeSteps';
+import { getButton, joinLaser, startBurn } from '../../dev/browser/laserSteps';
 import { addPhoto } from '../../dev/browser/photoSteps';
 import { createDesign, putDesign } from '../server/support/fixtures';
 import { waitUntil } from '../support/waitUntil';
@@ -34,7 +35,7 @@ async function waitForBackendNames(names) {
   );
 }
 
-it('removes a deleted design from the list, and keeps it removed after a relaunch', async () => {
+it('acceptance check 12: removes a deleted design from the list, and keeps it removed after a relaunch', async () => {
   const app = await backend.openAppAs(user);
   await openNewDesign(app);
   await addShape(app, 'Heart');
@@ -53,16 +54,27 @@ it('removes a deleted design from the list, and keeps it removed after a relaunc
   expect(await app.page.getByText('Valentine').count()).toBe(0);
 });
 
-it('saves and reopens a photo offline, and syncs it to another device later', async () => {
-  const app = await backend.openAppAs(user);
+it('starts the trial, saves, reopens and burns a photo offline, and later syncs it to another device', async () => {
+  user = await backend.createUser();
+  const app = await backend.openApp({ isFreshInstall: true });
+  await completeFirstRun(app);
+  await app.tap('See Pro');
+  await app.tap('Start 7-day trial');
+  await completeSignIn(app, backend, user.email);
+  await app.waitForText('and choose Save');
+
   await setBackendReachable(app.page, backend, false);
+  await joinLaser(app);
   await openNewDesign(app);
   await addPhoto(app);
   await saveNewDesign(app, 'Mochi');
   await app.restart();
   await getDesignCard(app, 'Mochi').tap();
   await app.waitForText('Saved on device');
-  await app.tap('Back');
+  await app.tap('Preview');
+  await startBurn(app);
+  await app.tap('Stop');
+  await app.waitForText('Burn stopped');
   expect(await listBackendNames()).toEqual([]);
 
   await setBackendReachable(app.page, backend, true);
