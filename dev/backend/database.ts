@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL =
+const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@127.0.0.1:5432/emberfly';
 
 const UNKNOWN_DATABASE_CODE = '3D000';
@@ -58,7 +58,7 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   });
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -11,7 +11,7 @@ export interface MailMessage {
   text: string;
 }
 
-export interface MailInbox {
+interface MailInbox {
   smtpUrl: string;
   /** `GET /messages` there lists the messages, oldest first. */
   url: string;
@@ -64,7 +64,7 @@ export async function startMailInbox({
   };
 }
 
-export function extractCode({ text }: MailMessage): string | undefined {
+function extractCode({ text }: MailMessage): string | undefined {
   return text.match(/\b\d{6}\b/)?.[0];
 }
 

@@ -11,7 +11,7 @@ import { resetTestLogins } from './testLogins';
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** A port of 0 is an ephemeral one. */
-export interface DevBackendOptions {
+interface DevBackendOptions {
   databaseUrl?: string;
   port?: number;
   inboxPort?: number;

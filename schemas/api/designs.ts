@@ -39,7 +39,6 @@ const designSummarySchema = z.object({
   /** The revision that the thumbnail shows; null without a thumbnail. */
   thumbnailRevision: revisionSchema.nullable(),
 });
-export type DesignSummary = z.infer<typeof designSummarySchema>;
 
 const tombstoneSchema = z.object({
   id: idSchema,

@@ -1,7 +1,6 @@
 const MIB = 1024 * 1024;
 
-export const MAX_STORAGE_MIB = 1024;
-export const MAX_STORAGE_BYTES = MAX_STORAGE_MIB * MIB;
+export const MAX_STORAGE_BYTES = 1024 * MIB;
 export const MAX_IMAGE_BYTES = 20 * MIB;
 export const MAX_VECTOR_BYTES = 5 * MIB;
 export const MAX_THUMBNAIL_BYTES = MIB;

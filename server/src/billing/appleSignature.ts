@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { ApiError } from '../http/ApiError';
 
 /** Apple's root also certifies keys that developers hold; only App Store signers have these extensions. */
-export const APPLE_LEAF_OID = '1.2.840.113635.100.6.11.1';
-export const APPLE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+const APPLE_LEAF_OID = '1.2.840.113635.100.6.11.1';
+const APPLE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 
 const chainSchema = z.tuple([z.string(), z.string(), z.string()]);
 const signedPayloadSchema = z.looseObject({ signedDate: z.number() });

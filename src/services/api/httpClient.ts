@@ -14,7 +14,7 @@ declare module 'axios' {
 
 export type HttpClient = AxiosInstance;
 
-export interface RefusalHandlers {
+interface RefusalHandlers {
   /** Status 401: the user's current token is not valid. */
   onSignInRequired(userId: string): void;
   /** Status 403: the user has neither a trial nor Pro. */

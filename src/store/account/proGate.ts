@@ -6,7 +6,7 @@ import type { AppThunk } from '../types';
 import type { ProAccess } from './entitlementCache';
 
 /** Photos and drawings need Pro whatever their stored `requiresPro` flag says. */
-export function isProObject(object: DesignObject): boolean {
+function isProObject(object: DesignObject): boolean {
   return (
     object.requiresPro ||
     object.kind === 'image' ||

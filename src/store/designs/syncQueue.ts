@@ -1,6 +1,6 @@
 import { memoizeByServices } from '../../services/memoizeByServices';
 
-export interface SyncQueue {
+interface SyncQueue {
   /** Runs `task` after every earlier one, so two never work on the design files at once. */
   enqueueTask(task: () => Promise<void>): Promise<void>;
   /** The run that is queued and has not started. */
