@@ -1,3 +1,4 @@
+import { reachConfirmation } from '../../browser/laserSteps';
 import {
   completeBurn,
   openMaterialTest,
@@ -53,6 +54,21 @@ export const showGridResult: Scene = async ({ openApp, capture }) => {
   await capture('grid-saved');
 };
 
+export const showLargestGridResult: Scene = async ({ openApp, capture }) => {
+  const app = await openApp();
+  await openMaterialTest(app);
+  const slider = app.page.getByRole('slider', { name: 'Grid size' });
+  await slider.scrollIntoViewIfNeeded();
+  const { width, height } = (await slider.boundingBox())!;
+  await slider.tap({ position: { x: width - 1, y: height / 2 } });
+  await app.waitForText('10 × 10');
+  await app.tap('Preview');
+  await completeBurn(app, 'Send & Burn');
+  await app.tap('Pick the best square');
+  await app.tap('82% at 2111 mm/min', 'radio');
+  await capture('grid-result-largest');
+};
+
 export const showNameBatch: Scene = async ({ openApp, capture }) => {
   const app = await openApp();
   await openNameList(app);
@@ -67,6 +83,10 @@ export const showNameBatch: Scene = async ({ openApp, capture }) => {
   await capture('batch-preview');
   await completeBurn(app, 'Send & Burn');
   await capture('batch-done');
+  await app.tap(/^Next name/);
+  await reachConfirmation(app);
+  await capture('batch-confirmation');
+  await app.tap('Close');
   await app.tap('Done');
   await capture('batch-on-home');
   await app.tap(/^Continue the name batch/);

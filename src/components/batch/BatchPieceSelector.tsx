@@ -32,7 +32,7 @@ export function BatchPieceSelector() {
         <AppText variant="bodyStrong" numberOfLines={1}>
           {entries[index].name}
         </AppText>
-        <AppText variant="caption" color={Colors.textSecondary}>
+        <AppText variant="caption" color={Colors.textSecondary} align="center">
           {t('materials.batch.position', {
             number: index + 1,
             total: entries.length,

@@ -10,7 +10,7 @@ const COASTER_SIZES = { narrow: 140, phone: 186, tablet: 240 };
 
 export function HeroBanner({ onNewDesign }: { onNewDesign(): void }) {
   const { t } = useTranslation();
-  const { isNarrow, isTablet } = useWindowLayout();
+  const { isNarrow, isTablet, hasLargeText } = useWindowLayout();
   const coasterSize =
     COASTER_SIZES[isNarrow ? 'narrow' : isTablet ? 'tablet' : 'phone'];
   return (
@@ -55,15 +55,17 @@ export function HeroBanner({ onNewDesign }: { onNewDesign(): void }) {
           style={styles.button}
         />
       </View>
-      <View
-        style={
-          !isTablet && {
-            marginRight: isNarrow ? -0.2 * coasterSize : -Spacing.lg,
+      {(isTablet || !hasLargeText) && (
+        <View
+          style={
+            !isTablet && {
+              marginRight: isNarrow ? -0.2 * coasterSize : -Spacing.lg,
+            }
           }
-        }
-      >
-        <ShowcaseCoaster size={coasterSize} />
-      </View>
+        >
+          <ShowcaseCoaster size={coasterSize} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Colors, Spacing } from '../../theme';
 import { AppText, Card } from '../ui';
 
@@ -16,11 +17,12 @@ export function SettingTile({
   picture,
   onPress,
 }: SettingTileProps) {
+  const { hasLargeText } = useWindowLayout();
   return (
     <Card
       accessibilityLabel={`${label}: ${value}`}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, hasLargeText && styles.wideTile]}
     >
       {picture}
       <View style={styles.texts}>
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: Spacing.md,
   },
+  wideTile: { flexBasis: '100%' },
   texts: { flex: 1 },
 });

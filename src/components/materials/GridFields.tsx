@@ -6,7 +6,8 @@ import {
   type GridSpec,
 } from '../../engine/calibration/testGrid';
 import { Colors } from '../../theme';
-import { AppText, Card, NumberField, Row, Slider } from '../ui';
+import { FieldPair } from '../app/FieldPair';
+import { AppText, Card, NumberField, Slider } from '../ui';
 
 interface GridFieldsProps {
   spec: GridSpec;
@@ -45,7 +46,7 @@ export function GridFields({
 
   return (
     <Card>
-      <Row align="flex-start">
+      <FieldPair>
         <NumberField
           label={t('materials.test.minPower')}
           {...powerProps}
@@ -57,8 +58,8 @@ export function GridFields({
           {...bindField('maxPowerPct')}
           error={describeFault(faults.power, spec.minPowerPct)}
         />
-      </Row>
-      <Row align="flex-start">
+      </FieldPair>
+      <FieldPair>
         <NumberField
           label={t('materials.test.minSpeed')}
           {...speedProps}
@@ -70,7 +71,7 @@ export function GridFields({
           {...bindField('maxSpeedMmPerMin')}
           error={describeFault(faults.speed, spec.minSpeedMmPerMin)}
         />
-      </Row>
+      </FieldPair>
       <Slider
         label={t('materials.test.size')}
         min={GRID_SIZE_RANGE.min}

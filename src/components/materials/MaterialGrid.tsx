@@ -16,11 +16,15 @@ export function MaterialGrid({
   selectedId,
   onSelect,
 }: MaterialGridProps) {
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  const narrowCell = hasLargeText ? styles.halfCell : styles.thirdCell;
   return (
     <Row role="radiogroup" shouldWrap gap={0} align="stretch">
       {presets.map(preset => (
-        <View key={preset.id} style={isNarrow ? styles.wideCell : styles.cell}>
+        <View
+          key={preset.id}
+          style={isNarrow || hasLargeText ? narrowCell : styles.quarterCell}
+        >
           <Touchable
             role="radio"
             aria-label={preset.name}
@@ -48,8 +52,9 @@ export function MaterialGrid({
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%' },
-  wideCell: { width: '33.3%' },
+  quarterCell: { width: '25%' },
+  thirdCell: { width: '33.3%' },
+  halfCell: { width: '50%' },
   option: {
     flexGrow: 1,
     alignItems: 'center',

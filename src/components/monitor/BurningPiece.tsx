@@ -114,15 +114,20 @@ function LiveHead({ scene }: { scene: Scene }) {
     const { connection, headPosition } = selectLaser(state);
     return connection === 'connected' ? headPosition : null;
   });
+  const { viewBounds, layout } = scene;
+  const center = getBoundsCenter(viewBounds);
+  // A job starts and ends at the origin, which can lie outside the ring.
+  if (
+    !position ||
+    Math.hypot(position.x - center.x, position.y - center.y) >
+      getBoundsWidth(viewBounds) / 2
+  ) {
+    return null;
+  }
   return (
-    position && (
-      <BedSvg viewBounds={scene.viewBounds}>
-        <HeadMarker
-          position={position}
-          radiusMm={HEAD_RADIUS * scene.layout.sizeMm}
-        />
-      </BedSvg>
-    )
+    <BedSvg viewBounds={viewBounds}>
+      <HeadMarker position={position} radiusMm={HEAD_RADIUS * layout.sizeMm} />
+    </BedSvg>
   );
 }
 

@@ -28,12 +28,15 @@ export function StageScreen({
   footer,
   isDark,
 }: StageScreenProps) {
-  const { width, height, isTablet } = useWindowLayout();
+  const { width, height, isTablet, hasLargeText } = useWindowLayout();
   const panelRef = useFocusedFieldScroll();
   const insets = useSafeAreaInsets();
 
   if (!isTablet) {
-    const freeHeight = height - insets.top - insets.bottom - reservedHeight;
+    // Large text needs all the height that the stage can give up.
+    const freeHeight = hasLargeText
+      ? 0
+      : height - insets.top - insets.bottom - reservedHeight;
     const stageHeight = Math.max(
       MIN_STAGE_HEIGHT,
       Math.min(width - 2 * Spacing.lg, freeHeight),

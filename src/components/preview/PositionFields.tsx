@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Bounds, Point } from '../../engine/geometry/types';
-import { NumberField, Row } from '../ui';
+import { FieldPair } from '../app/FieldPair';
+import { NumberField } from '../ui';
 
 interface PositionFieldsProps {
   /** The front-left corner of the item. */
@@ -17,7 +18,7 @@ export function PositionFields({
 }: PositionFieldsProps) {
   const { t } = useTranslation();
   return (
-    <Row align="flex-start">
+    <FieldPair>
       <NumberField
         label={t('burn.position.fromLeft')}
         unit={t('common.units.mm')}
@@ -38,6 +39,6 @@ export function PositionFields({
         }}
         onCommit={y => onMove({ x: 0, y: y - corner.y })}
       />
-    </Row>
+    </FieldPair>
   );
 }

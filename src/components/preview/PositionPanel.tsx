@@ -220,18 +220,19 @@ export function PositionPanel({
       {task.isRunning ? (
         <ActivityBar task={task} />
       ) : (
-        <Row align="stretch">
+        <Row align="stretch" shouldWrap>
           {head && !laser.firmware?.canHome && (
             <Button
               variant="secondary"
               label={t('burn.position.resetOrigin')}
               onPress={openOriginStep}
+              style={styles.grow}
             />
           )}
           <Button
             label={t('common.done')}
             onPress={onClose}
-            style={styles.fill}
+            style={styles.grow}
           />
         </Row>
       )}
@@ -243,4 +244,5 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   padColumn: { flexGrow: 1, width: JOG_PAD_SIZE },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
 });
