@@ -37,7 +37,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   }
 
   return (
+    // The key scrolls back to the top when the user changes.
     <Screen
+      key={user?.id}
       header={<ScreenHeader title={t('account.title')} />}
       footer={
         !isSignedIn && (
@@ -71,7 +73,6 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       </Card>
       {user && (
         <SessionCard
-          key={user.id}
           email={user.email}
           onAccountDeleted={() => setIsDeleted(true)}
         />

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ConnectionNotice } from '../components/account/ConnectionNotice';
 import { Introduction } from '../components/account/Introduction';
 import { PaywallActions } from '../components/account/PaywallActions';
@@ -10,23 +9,19 @@ import { usePaywall } from '../components/account/usePaywall';
 import { Screen, ScreenHeader } from '../components/ui';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 
-/** With larger text, fixed terms and buttons would leave the features no room. */
-const MAX_FIXED_ACTIONS_FONT_SCALE = 1.3;
-
 export function PaywallScreen() {
   const { t } = useTranslation();
-  const { isTablet, isNarrow } = useWindowLayout();
+  const { isTablet, isNarrow, hasLargeText } = useWindowLayout();
   const isShort = useIsShortWindow();
   const paywall = usePaywall();
   const { price } = paywall;
-  const hasFixedActions =
-    useWindowDimensions().fontScale <= MAX_FIXED_ACTIONS_FONT_SCALE;
+  // With large text, fixed terms and buttons would leave the features no room.
   const actions = <PaywallActions paywall={paywall} isCompact={isShort} />;
   return (
     <Screen
       isCentered={isTablet}
       header={<ScreenHeader backIcon="close" />}
-      footer={hasFixedActions && actions}
+      footer={!hasLargeText && actions}
     >
       <Introduction
         picture={!isShort && <ProShowcase width={isTablet ? 380 : 320} />}
@@ -38,8 +33,8 @@ export function PaywallScreen() {
         }
       />
       <ConnectionNotice status={paywall.backendStatus} />
+      {hasLargeText && actions}
       <ProFeatureList isCompact={isShort && isNarrow} />
-      {!hasFixedActions && actions}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DesignRow, splitIntoRows } from '../components/designs/DesignRow';
 import { NoDesigns } from '../components/designs/NoDesigns';
 import { SyncNotice } from '../components/designs/SyncNotice';
+import { useColumnCount } from '../components/designs/useColumnCount';
 import { useDesignActions } from '../components/designs/useDesignActions';
 import {
   EmptyState,
@@ -16,14 +17,11 @@ import {
 import type { ScreenProps } from '../hooks/routes';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { useTask } from '../hooks/useTask';
-import { useWindowLayout } from '../hooks/useWindowLayout';
 import { selectSavedDesigns } from '../store/designs/designSelectors';
 import { searchDesigns } from '../store/designs/searchDesigns';
 import { syncDesigns } from '../store/designs/syncDesigns';
 import { selectProAccess } from '../store/slices/accountSlice';
 import { MaxWidth, Spacing } from '../theme';
-
-const MIN_CARD_WIDTH = 190;
 
 export function SavedDesignsScreen({
   navigation,
@@ -31,16 +29,12 @@ export function SavedDesignsScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowLayout();
   const access = useAppSelector(selectProAccess);
   const designs = useAppSelector(selectSavedDesigns);
   const actions = useDesignActions();
   const refreshTask = useTask();
   const [query, setQuery] = useState('');
-  const columnCount = Math.max(
-    2,
-    Math.floor(Math.min(width, MaxWidth.wide) / MIN_CARD_WIDTH),
-  );
+  const columnCount = useColumnCount(MaxWidth.wide);
   const rows = useMemo(
     () => splitIntoRows(searchDesigns(designs, query), columnCount),
     [designs, query, columnCount],

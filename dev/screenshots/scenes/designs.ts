@@ -18,7 +18,12 @@ import {
   selectTool,
 } from '../../browser/editorSteps';
 import type { AppSession } from '../../browser/openApp';
-import { addPhoto, createCatPhoto, pickPhoto } from '../../browser/photoSteps';
+import {
+  addPhoto,
+  createCatPhoto,
+  denyPermissions,
+  pickPhoto,
+} from '../../browser/photoSteps';
 import {
   createCoaster,
   createDraftState,
@@ -104,6 +109,16 @@ export const showFailedUpload = createBackendScene(
   },
 );
 
+export const showLoading = createBackendScene(
+  async ({ openApp, capture }, backend) => {
+    const app = await openApp();
+    await app.page.route(`${backend.apiUrl}/design-changes*`, () => {});
+    await signInAsPro(app, backend);
+    await app.page.getByText('Saved designs').scrollIntoViewIfNeeded();
+    await capture('home-loading');
+  },
+);
+
 async function openAiArt(app: AppSession) {
   await openNewDesign(app);
   await selectTool(app, 'Photo');
@@ -130,6 +145,9 @@ export const showAiArt = createBackendScene(
     await app.tap(/AI art/);
     await app.tap('Sketch a photo', 'radio');
     await capture('ai-photo-empty');
+    await denyPermissions(app, ['camera']);
+    await app.tap('Camera');
+    await capture('ai-camera-denied');
     await pickPhoto(app, '^Photos$', await createCatPhoto());
     await app.page.getByRole('img', { name: 'The photo to sketch' }).waitFor();
     await capture('ai-photo');

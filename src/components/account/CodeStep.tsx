@@ -6,6 +6,7 @@ import { hasErrorCode } from '../../errors/AppError';
 import { useAppDispatch } from '../../hooks/store';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTask } from '../../hooks/useTask';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   sendSignInCode,
   signInWithCode,
@@ -28,6 +29,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isTablet } = useWindowLayout();
   const isShort = useIsShortWindow();
   const verifyTask = useTask();
   const resendTask = useTask();
@@ -75,6 +77,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const canResend = secondsLeft === 0 || failure?.code === 'codeExpired';
   return (
     <Screen
+      isCentered={isTablet}
       header={<ScreenHeader onBack={onChangeEmail} />}
       footer={
         <Button

@@ -4,6 +4,7 @@ import { emailSchema } from '../../../schemas/api/auth';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../hooks/useServices';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   sendSignInCode,
   signInWithPasskey,
@@ -32,6 +33,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { passkeys } = useServices();
+  const { isTablet } = useWindowLayout();
   const isShort = useIsShortWindow();
   const backendStatus = useBackendStatus();
   const isExpired = useAppSelector(state => state.account.isSessionExpired);
@@ -59,6 +61,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
 
   return (
     <Screen
+      isCentered={isTablet}
       header={<ScreenHeader backIcon="close" />}
       footer={
         <>

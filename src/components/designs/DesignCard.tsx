@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { SavedDesign } from '../../../schemas/savedDesign';
 import { useAppSelector } from '../../hooks/store';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeDay } from '../../localization/dates';
 import { getThumbnailPath } from '../../services/designFiles';
 import {
@@ -30,6 +31,7 @@ export function DesignCard({
   onShowOptions,
 }: DesignCardProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowLayout();
   const { id, local, thumbnail } = design;
   const { name, updatedAt } = getShownCopy(design);
   const userId = useAppSelector(selectUser)?.id;
@@ -55,7 +57,7 @@ export function DesignCard({
         onPress={() => onOpen(id)}
         style={styles.card}
       >
-        <View style={styles.picture}>
+        <View style={[styles.picture, hasLargeText && styles.widePicture]}>
           {userId && thumbnail ? (
             <FileImage path={getThumbnailPath(userId, thumbnail.fileId)} />
           ) : (
@@ -73,10 +75,10 @@ export function DesignCard({
             </View>
           )}
         </View>
-        <View style={styles.texts}>
+        <View style={[styles.texts, hasLargeText && styles.largeTexts]}>
           <AppText
             variant="bodyStrong"
-            numberOfLines={1}
+            numberOfLines={hasLargeText ? undefined : 1}
             ellipsizeMode="middle"
             style={styles.name}
           >
@@ -120,8 +122,10 @@ const styles = StyleSheet.create({
     borderRadius: Radius.field,
     backgroundColor: Colors.canvas,
   },
+  widePicture: { aspectRatio: 2 },
   lock: { position: 'absolute', top: 6, left: 6 },
   texts: { paddingHorizontal: Spacing.xs, paddingBottom: Spacing.xs },
+  largeTexts: { paddingRight: Spacing.xl },
   name: { marginRight: Spacing.lg },
   caption: { flexShrink: 1 },
   options: { position: 'absolute', right: -Spacing.xs, bottom: 19 },

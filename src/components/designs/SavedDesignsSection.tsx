@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/routes';
 import { useAppSelector } from '../../hooks/store';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectSavedDesigns } from '../../store/designs/designSelectors';
 import { selectHasPro } from '../../store/slices/accountSlice';
+import { MaxWidth } from '../../theme';
 import { SectionHeader } from '../ui';
 import { DesignRow, splitIntoRows } from './DesignRow';
 import { NoDesigns } from './NoDesigns';
 import { ProBadge } from './ProBadge';
 import { SyncNotice } from './SyncNotice';
+import { useColumnCount } from './useColumnCount';
 import { useDesignActions } from './useDesignActions';
 
 const ROW_COUNT = 2;
@@ -17,7 +18,7 @@ const ROW_COUNT = 2;
 export function SavedDesignsSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const columnCount = useWindowLayout().isTablet ? 4 : 2;
+  const columnCount = useColumnCount(MaxWidth.readable);
   const hasPro = useAppSelector(selectHasPro);
   const designs = useAppSelector(selectSavedDesigns);
   const actions = useDesignActions();
