@@ -59,6 +59,15 @@ it.each([
     (u, v) =>
       createDisc(0.5, 0.3, 0.14)(u, v) || createDisc(0.5, 0.75, 0.33)(u, v),
   ],
+  [
+    'a close-up that covers the bottom and part of each side',
+    createDisc(0.5, 0.62, 0.53),
+  ],
+  [
+    'a close-up that runs off the top and the bottom',
+    createDisc(0.5, 0.45, 0.47),
+  ],
+  ['a close-up that runs off one side', createDisc(0.25, 0.55, 0.45)],
 ])('cuts out %s', async (_name, isSubject) => {
   const mask = await createSubjectMask(createScene(isSubject));
 
@@ -66,7 +75,7 @@ it.each([
   expect(calculateIntersectionOverUnion(mask, isSubject)).toBeGreaterThan(0.97);
 });
 
-it('keeps a head that resembles the backdrop above bright clothes', async () => {
+it('keeps a head in muted colors above bright clothes', async () => {
   const isBody = createDisc(0.5, 0.68, 0.3);
   const isHead = createDisc(0.5, 0.24, 0.09);
   const isNeck = (u, v) => Math.abs(u - 0.5) < 0.04 && v > 0.3 && v < 0.5;
@@ -74,7 +83,7 @@ it('keeps a head that resembles the backdrop above bright clothes', async () => 
     isBody(u, v)
       ? [235, 60, 20]
       : isHead(u, v)
-      ? [205, 175, 150]
+      ? [190, 145, 115]
       : isNeck(u, v) || u > 0.9
       ? [20, 20, 20]
       : [180 + 30 * u, 175, 170 - 30 * u];
@@ -85,6 +94,35 @@ it('keeps a head that resembles the backdrop above bright clothes', async () => 
 
   const isPerson = (u, v) => isBody(u, v) || isHead(u, v) || isNeck(u, v);
   expect(calculateIntersectionOverUnion(mask, isPerson)).toBeGreaterThan(0.95);
+});
+
+it("keeps an eye that has the background's color", async () => {
+  const isFace = createDisc(0.5, 0.45, 0.22);
+  const isEye = createDisc(0.55, 0.45, 0.035);
+
+  const { width, values } = await createSubjectMask(
+    createScene((u, v) => isFace(u, v) && !isEye(u, v)),
+  );
+
+  expect(
+    values[Math.round(0.45 * width) * width + Math.round(0.55 * width)],
+  ).toBe(255);
+});
+
+it('refuses a face that fills the frame instead of keeping only its eyes', async () => {
+  const eyes = [createDisc(0.33, 0.33, 0.05), createDisc(0.67, 0.33, 0.05)];
+  const getFurColor = u => [230 - 110 * u, 170 - 85 * u, 120 - 60 * u];
+  const decodeImage = createDecoder((u, v) =>
+    addTexture(
+      eyes.some(isEye => isEye(u, v)) ? [40, 60, 20] : getFurColor(u),
+      u,
+      v,
+    ),
+  );
+
+  await expect(createSubjectMask(decodeImage)).rejects.toMatchObject({
+    code: 'subjectNotFound',
+  });
 });
 
 it('keeps every part of a logo on a plain background, and clears its holes', async () => {

@@ -14,6 +14,7 @@ const SINK = 2;
 const NO_ARC = -1;
 const TERMINAL = -2;
 const STEPS_PER_CLOCK_CHECK = 256;
+const ARCS_PER_CLOCK_CHECK = 4096;
 
 /**
  * Labels each node 1 or 0, so as to minimise the weight of the edges between different labels plus
@@ -26,11 +27,14 @@ export async function solveMinCut(
   slicer: TimeSlicer,
 ): Promise<Uint8Array> {
   const nodeCount = preferences.length;
-  const excesses = Float64Array.from(preferences);
+  const excesses = new Float64Array(preferences);
   const capacities = new Float64Array(nodes.length);
   const firstArcs = new Int32Array(nodeCount).fill(NO_ARC);
   const nextArcs = new Int32Array(nodes.length);
   for (let arc = 0; arc < nodes.length; arc++) {
+    if (arc % ARCS_PER_CLOCK_CHECK === 0 && slicer.isDue()) {
+      await slicer.yieldToUi();
+    }
     capacities[arc] = weights[arc >> 1];
     nextArcs[arc] = firstArcs[nodes[arc ^ 1]];
     firstArcs[nodes[arc ^ 1]] = arc;
@@ -176,7 +180,7 @@ export async function solveMinCut(
       enqueueNode(node);
     }
   }
-  for (let head = 0, step = 1; head < queue.length; step++) {
+  for (let head = 0, step = 0; head < queue.length; step++) {
     const node = queue[head];
     const arc = trees[node] === FREE ? NO_ARC : growTree(node);
     if (arc === NO_ARC) {

@@ -1,3 +1,5 @@
+import type { TimeSlicer } from '../../task';
+import { forEachRow } from '../forEachRow';
 import { measureColorDistance, type LabImage } from './labImage';
 import type { EdgeList } from './minCut';
 
@@ -5,11 +7,10 @@ import type { EdgeList } from './minCut';
 const MIN_EDGE_WEIGHT = 0.03;
 
 /** Joins each pixel to its four neighbours. An edge weighs 1 in a flat area, and little across a contour. */
-export function createPixelEdges({
-  width,
-  height,
-  colors,
-}: LabImage): EdgeList {
+export async function createPixelEdges(
+  { width, height, colors }: LabImage,
+  slicer: TimeSlicer,
+): Promise<EdgeList> {
   const edgeCount = 2 * width * height - width - height;
   const nodes = new Int32Array(2 * edgeCount);
   const weights = new Float32Array(edgeCount);
@@ -24,8 +25,8 @@ export function createPixelEdges({
       second,
     );
   };
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
+  const addRowEdges = (y: number) => {
+    for (let x = 0, index = y * width; x < width; x++, index++) {
       if (x > 0) {
         addEdge(index - 1, index);
       }
@@ -33,13 +34,17 @@ export function createPixelEdges({
         addEdge(index - width, index);
       }
     }
-  }
+  };
+  await forEachRow(height, addRowEdges, slicer);
+  await slicer.yieldToUi();
   // Relative to the image's own contrast, so that a dull photo has contours too.
   const falloff = -1 / (distanceSum / edgeCount / 2 + 1);
-  for (edge = 0; edge < edgeCount; edge++) {
-    weights[edge] = MIN_EDGE_WEIGHT + Math.exp(weights[edge] * falloff);
-  }
-  return { nodes, weights };
+  return {
+    nodes,
+    weights: weights.map(
+      distance => MIN_EDGE_WEIGHT + Math.exp(distance * falloff),
+    ),
+  };
 }
 
 export function scaleEdges(

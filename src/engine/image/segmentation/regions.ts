@@ -1,3 +1,4 @@
+import type { TimeSlicer } from '../../task';
 import { measureColorDistance, type LabImage } from './labImage';
 import type { EdgeList } from './minCut';
 import { averageGroups, CENTER_SIZE, type Labeling } from './superpixels';
@@ -54,11 +55,12 @@ function mergeEdges({ labels, count }: Labeling, pixelEdges: EdgeList) {
   };
 }
 
-export function createRegions(
+export async function createRegions(
   image: LabImage,
   superpixels: Labeling,
   pixelEdges: EdgeList,
-): Regions {
+  slicer: TimeSlicer,
+): Promise<Regions> {
   const { width, height } = image;
   const { labels, count } = superpixels;
   const { centers, areas } = averageGroups(image, superpixels);
@@ -76,7 +78,9 @@ export function createRegions(
     borderLengths[labels[y * width]]++;
     borderLengths[labels[y * width + width - 1]]++;
   }
+  await slicer.yieldToUi();
   const { edges, edgeLengths } = mergeEdges(superpixels, pixelEdges);
+  await slicer.yieldToUi();
   const neighbors = Array.from(areas, (): number[] => []);
   edges.nodes.forEach((node, arc) =>
     neighbors[node].push(edges.nodes[arc ^ 1]),
@@ -128,6 +132,60 @@ export function spreadDistances(
       }
     }
   }
+}
+
+/** Returns the sum of the contours between each region and those with a finite start distance. */
+export function measureContourDistances(
+  regions: Regions,
+  startDistances: Float32Array,
+): Float32Array {
+  const distances = Float64Array.from(startDistances);
+  const sources = listRegions(regions).filter(
+    index => distances[index] < Infinity,
+  );
+  const noiseLevel = findPercentile(regions.contrasts.flat(), 0.5);
+  spreadDistances(regions, distances, sources, noiseLevel);
+  return Float32Array.from(distances);
+}
+
+export function findPercentile(
+  values: ArrayLike<number>,
+  fraction: number,
+): number {
+  const sorted = Float32Array.from(values).sort();
+  return sorted[Math.floor(sorted.length * fraction)] ?? 0;
+}
+
+export function sumOver(part: number[], getValue: (region: number) => number) {
+  return part.reduce((sum, region) => sum + getValue(region), 0);
+}
+
+export function measureArea({ areas }: Regions, part: number[]): number {
+  return sumOver(part, region => areas[region]);
+}
+
+export function listConnectedParts(
+  regions: Regions,
+  labels: Uint8Array,
+): number[][] {
+  const isPending = labels.slice();
+  const parts: number[][] = [];
+  for (let seed = 0; seed < regions.count; seed++) {
+    if (isPending[seed]) {
+      const part = [seed];
+      isPending[seed] = 0;
+      for (let head = 0; head < part.length; head++) {
+        for (const neighbor of regions.neighbors[part[head]]) {
+          if (isPending[neighbor]) {
+            isPending[neighbor] = 0;
+            part.push(neighbor);
+          }
+        }
+      }
+      parts.push(part);
+    }
+  }
+  return parts;
 }
 
 export function listRegions({ count }: Regions): number[] {

@@ -1,5 +1,12 @@
+import type { TimeSlicer } from '../../task';
 import { compareColors, sumByRegion, type ColorCounts } from './colorModel';
-import { listRegions, spreadDistances, type Regions } from './regions';
+import {
+  findPercentile,
+  listRegions,
+  measureContourDistances,
+  spreadDistances,
+  type Regions,
+} from './regions';
 
 /** Each array has one entry a region, from 0 to 1. */
 export interface Saliency {
@@ -21,12 +28,9 @@ const PLAIN_COLOR_TOLERANCE = 8;
 const PLAIN_BORDER_FRACTION = 0.9;
 const PLAIN_CONTRAST_RANGE = 25;
 const ENCLOSURE_WEIGHT = 1.5;
-const CENTRALITY_EXPONENT = 0.7;
-
-function findPercentile(values: ArrayLike<number>, fraction: number): number {
-  const sorted = Float32Array.from(values).sort();
-  return sorted[Math.floor(sorted.length * fraction)] ?? 0;
-}
+const WIDE_CENTRALITY_EXPONENT = 0.7;
+const CLOSE_UP_CENTRALITY_EXPONENT = 0.35;
+const MIN_CENTER_CENTRALITY = 0.8;
 
 function normalizeValues(values: Float32Array): Float32Array {
   const top = findPercentile(values, 0.99) || 1;
@@ -37,17 +41,17 @@ function normalizeValues(values: Float32Array): Float32Array {
  * Boundary connectivity: an area of one color with a long border for its size is background,
  * whereas a subject only touches the border.
  */
-function weighBorderRegions(regions: Regions): Float32Array {
+async function weighBorderRegions(regions: Regions, slicer: TimeSlicer) {
   const { count, areas, borderLengths, bottomLengths } = regions;
   const maxDistance = 3 * SAME_AREA_DISTANCE;
   const distances = new Float64Array(count);
   const lengths = borderLengths.map(
     (length, region) => length + BOTTOM_BORDER_WEIGHT * bottomLengths[region],
   );
-  return lengths.map((sourceLength, source) => {
-    if (sourceLength === 0) {
-      return 0;
-    }
+  const weights = new Float32Array(count);
+  for (const source of listRegions(regions).filter(
+    index => lengths[index] > 0,
+  )) {
     distances.fill(maxDistance);
     distances[source] = 0;
     spreadDistances(regions, distances, [source], SAME_AREA_NOISE_LEVEL);
@@ -61,21 +65,20 @@ function weighBorderRegions(regions: Regions): Float32Array {
         length += similarity * lengths[region];
       }
     }
-    return 1 - Math.exp(-(length ** 2) / area);
-  });
+    weights[source] = 1 - Math.exp(-(length ** 2) / area);
+    if (slicer.isDue()) {
+      await slicer.yieldToUi();
+    }
+  }
+  return weights;
 }
 
 /** How many contours separate each region from the background at the border. */
 function measureEnclosure(regions: Regions, borderWeights: Float32Array) {
-  const distances = Float64Array.from(borderWeights, weight =>
+  const startDistances = borderWeights.map(weight =>
     weight > 0 ? (1 - weight) * UNSURE_BORDER_DISTANCE : Infinity,
   );
-  const sources = listRegions(regions).filter(
-    index => borderWeights[index] > 0,
-  );
-  const noiseLevel = findPercentile(regions.contrasts.flat(), 0.5);
-  spreadDistances(regions, distances, sources, noiseLevel);
-  return normalizeValues(Float32Array.from(distances));
+  return normalizeValues(measureContourDistances(regions, startDistances));
 }
 
 /** A Gaussian about the middle of the image, a little low and taller than wide. */
@@ -133,34 +136,79 @@ function adjustForBackdrop(score: number, distance: number): number {
     : Math.max(score, Math.min(1, contrast));
 }
 
-export function estimateSaliency(
+/** Each test selects the part of the border that may be background when the subject touches the rest. */
+function listCloseUpBorderTests(regions: Regions, centrality: Float32Array) {
+  const { xs, ys, borderLengths } = regions;
+  const centerDistances = measureContourDistances(
+    regions,
+    centrality.map(value => (value > MIN_CENTER_CENTRALITY ? 0 : Infinity)),
+  );
+  const medianDistance = findPercentile(
+    centerDistances.filter((_, region) => borderLengths[region] > 0),
+    0.5,
+  );
+  const isUpperSide = (region: number) =>
+    ys[region] < 0.1 && Math.abs(xs[region]) > 0.5;
+  const isCorner = (region: number) =>
+    Math.min(Math.abs(xs[region]), Math.abs(ys[region])) > 0.7;
+  const isApartFromCenter = (region: number) =>
+    centerDistances[region] >= medianDistance;
+  return [isUpperSide, isCorner, isApartFromCenter];
+}
+
+/** Returns the saliency for a wide shot, whose whole border is background, and for each kind of close-up. */
+export async function estimateSaliency(
   regions: Regions,
   colorCounts: ColorCounts,
-): Saliency {
-  const borderWeights = weighBorderRegions(regions);
+  slicer: TimeSlicer,
+): Promise<{ wide: Saliency; closeUps: Saliency[] }> {
   const centrality = measureCentrality(regions);
-  const enclosure = measureEnclosure(regions, borderWeights);
-  const centralColor = measureCentralColor(
-    regions,
-    colorCounts,
-    centrality,
-    borderWeights,
-  );
-  const scores = normalizeValues(
-    centrality.map(
-      (value, region) =>
-        (ENCLOSURE_WEIGHT * enclosure[region] + centralColor[region]) *
-        value ** CENTRALITY_EXPONENT,
-    ),
-  );
   const backdropDistances = measureBackdropDistances(regions);
-  return {
-    subjectScores: backdropDistances
-      ? scores.map((score, region) =>
-          adjustForBackdrop(score, backdropDistances[region]),
-        )
-      : scores,
-    borderWeights,
-    isBackgroundPlain: backdropDistances !== null,
-  };
+
+  function combineCues(
+    borderWeights: Float32Array,
+    isCloseUp: boolean,
+  ): Saliency {
+    // A close-up's subject is large, so its score falls off more slowly towards the border.
+    const enclosure = measureEnclosure(regions, borderWeights).map(value =>
+      isCloseUp ? Math.sqrt(value) : value,
+    );
+    const exponent = isCloseUp
+      ? CLOSE_UP_CENTRALITY_EXPONENT
+      : WIDE_CENTRALITY_EXPONENT;
+    const centralColor = measureCentralColor(
+      regions,
+      colorCounts,
+      centrality,
+      borderWeights,
+    );
+    const scores = normalizeValues(
+      centrality.map(
+        (value, region) =>
+          (ENCLOSURE_WEIGHT * enclosure[region] + centralColor[region]) *
+          value ** exponent,
+      ),
+    );
+    return {
+      subjectScores: backdropDistances
+        ? scores.map((score, region) =>
+            adjustForBackdrop(score, backdropDistances[region]),
+          )
+        : scores,
+      borderWeights,
+      isBackgroundPlain: backdropDistances !== null,
+    };
+  }
+
+  const borderWeights = await weighBorderRegions(regions, slicer);
+  const closeUps: Saliency[] = [];
+  for (const isBackground of listCloseUpBorderTests(regions, centrality)) {
+    await slicer.yieldToUi();
+    const weights = borderWeights.map((weight, region) =>
+      isBackground(region) ? weight : 0,
+    );
+    closeUps.push(combineCues(weights, true));
+  }
+  await slicer.yieldToUi();
+  return { wide: combineCues(borderWeights, false), closeUps };
 }

@@ -1,25 +1,17 @@
 import { createTimeSlicer, type TaskOptions } from '../../task';
 import { blurPlane } from '../boxBlur';
 import type { PixelSize, Plane, RgbaImage } from '../types';
-import {
-  compareSides,
-  growCandidate,
-  mergeCandidates,
-  type Candidate,
-  type Scene,
-} from './candidates';
+import { compareSides, type Scene } from './candidates';
 import { assignColorBins, countColors } from './colorModel';
-import { restoreHead } from './head';
 import { convertToLab } from './labImage';
 import { solveMinCut } from './minCut';
 import { createPixelEdges, scaleEdges } from './pixelGraph';
 import { createRegions } from './regions';
 import { estimateSaliency } from './saliency';
+import { selectSubject } from './selectSubject';
 import { findSuperpixels } from './superpixels';
 
 const SUPERPIXEL_COUNT = 600;
-/** No one threshold suits both a small subject and one that fills the frame. */
-const SALIENCY_THRESHOLDS = [0.25, 0.36, 0.47, 0.58, 0.69];
 /** How far the cut on pixels may move the outline that the regions gave. */
 const BAND_RADIUS_PX = 6;
 const PIXEL_OUTLINE_WEIGHT = 8;
@@ -49,45 +41,47 @@ function createPixelPreferences(
   return preferences;
 }
 
-/** Returns 255 for each pixel of the subject and 0 elsewhere; null when there is no subject. */
+/** Returns 255 for each pixel of the subject and 0 elsewhere; null when no subject can be separated. */
 export async function segmentSubject(
   image: RgbaImage,
-  options: TaskOptions = {},
+  { signal, onProgress }: TaskOptions = {},
 ): Promise<Plane | null> {
-  const slicer = createTimeSlicer(options);
-  const lab = convertToLab(image);
-  await slicer.yieldToUi(0.05);
+  // The steps' own fractions would restart from 0, so the slicer gets no `onProgress`.
+  const slicer = createTimeSlicer({ signal });
+  const finishStep = (fraction: number) => {
+    onProgress?.(fraction);
+    return slicer.yieldToUi();
+  };
+  const lab = await convertToLab(image, slicer);
+  await finishStep(0.05);
   const superpixels = await findSuperpixels(lab, SUPERPIXEL_COUNT, slicer);
-  await slicer.yieldToUi(0.35);
-  const pixelEdges = createPixelEdges(lab);
-  await slicer.yieldToUi(0.4);
-  const regions = createRegions(lab, superpixels, pixelEdges);
-  await slicer.yieldToUi(0.45);
+  await finishStep(0.3);
+  const pixelEdges = await createPixelEdges(lab, slicer);
+  await finishStep(0.35);
+  const regions = await createRegions(lab, superpixels, pixelEdges, slicer);
+  await finishStep(0.4);
   const bins = assignColorBins(lab);
+  await slicer.yieldToUi();
   const colorCounts = countColors(regions.labels, bins);
-  await slicer.yieldToUi(0.5);
-  const scene = {
+  await finishStep(0.45);
+  const { wide, closeUps } = await estimateSaliency(
     regions,
     colorCounts,
-    ...estimateSaliency(regions, colorCounts),
-  };
-
-  const candidates: Candidate[] = [];
-  for (const threshold of SALIENCY_THRESHOLDS) {
-    await slicer.yieldToUi(0.6 + 0.06 * candidates.length);
-    candidates.push(await growCandidate(scene, threshold, slicer));
-  }
-  const votedLabels = mergeCandidates(candidates);
-  if (!votedLabels) {
-    return null;
-  }
-  const labels = await restoreHead(scene, votedLabels, image, slicer);
-  await slicer.yieldToUi(0.9);
-  const pixelLabels = await solveMinCut(
-    createPixelPreferences(scene, labels, bins, image),
-    scaleEdges(pixelEdges, PIXEL_OUTLINE_WEIGHT),
     slicer,
   );
+  await finishStep(0.55);
+  const scene = { regions, colorCounts, ...wide };
+  const labels = await selectSubject(scene, closeUps, slicer);
+  if (!labels) {
+    return null;
+  }
+  await finishStep(0.85);
+  const preferences = createPixelPreferences(scene, labels, bins, image);
+  await finishStep(0.9);
+  const edges = scaleEdges(pixelEdges, PIXEL_OUTLINE_WEIGHT);
+  await slicer.yieldToUi();
+  const pixelLabels = await solveMinCut(preferences, edges, slicer);
+  await finishStep(1);
   const values = pixelLabels.map(label => label * 255);
   return values.includes(255)
     ? { width: image.width, height: image.height, values }

@@ -10,7 +10,7 @@ const SEGMENTATION_PROGRESS = 0.85;
 
 /**
  * Returns a mask the size of the stored image: 255 on the subject and 0 on the background. Throws
- * `subjectNotFound` when nothing stands out from the border.
+ * `subjectNotFound` when no whole subject can be separated from a background.
  */
 export async function createSubjectMask(
   decodeImage: (maxSidePx: number) => Promise<RgbaImage>,

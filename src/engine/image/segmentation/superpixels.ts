@@ -135,6 +135,7 @@ export async function findSuperpixels(
   }
   const count = columnCount * rowCount;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    await slicer.yieldToUi();
     const { centers } = averageGroups(image, { labels, count });
     const distances = new Float32Array(labels.length).fill(Infinity);
     for (let label = 0; label < count; label++) {
