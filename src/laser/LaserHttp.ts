@@ -3,8 +3,12 @@ import { parseCardListing, type CardListing } from './cardListing';
 import { REPLY_TIMEOUT_MS, runWithTimeout } from './timeouts';
 import type { HttpResponse, LaserAddress, LaserTransport } from './transport';
 
-/** A large file takes minutes, so only a stall times out. The last bytes sit in OS buffers for a while. */
+/** A large file takes minutes, so only a stall times out. */
 export const UPLOAD_STALL_TIMEOUT_MS = 20000;
+
+/** Generous assumptions, not measurements: a phone's socket buffer, and a slow card. */
+const SOCKET_BUFFER_BYTES = 1000000;
+const MIN_BYTES_PER_MS = 10;
 
 /** Mounting a large card takes seconds. */
 const CARD_TIMEOUT_MS = 2 * REPLY_TIMEOUT_MS;
@@ -92,7 +96,12 @@ export class LaserHttp {
             filePath: file.filePath,
             bodySuffix: `\r\n--${BOUNDARY}--\r\n`,
             onProgress(sentByteCount, totalByteCount) {
-              restartTimer();
+              // After the last byte is reported, the socket's buffer drains without any progress.
+              const bufferedByteCount =
+                sentByteCount < totalByteCount
+                  ? 0
+                  : Math.min(totalByteCount, SOCKET_BUFFER_BYTES);
+              restartTimer(bufferedByteCount / MIN_BYTES_PER_MS);
               onProgress(sentByteCount, totalByteCount);
             },
           })

@@ -17,7 +17,10 @@ interface TimeoutOptions {
  */
 export function runWithTimeout<Result>(
   { timeoutMs, errorCode, signal }: TimeoutOptions,
-  task: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
+  task: (
+    signal: AbortSignal,
+    restartTimer: (extraMs?: number) => void,
+  ) => Promise<Result>,
 ): Promise<Result> {
   if (signal?.aborted) {
     return Promise.reject(new AppError('cancelled'));
@@ -40,10 +43,13 @@ export function runWithTimeout<Result>(
     function cancel(): void {
       abort(new AppError('cancelled'));
     }
-    function restartTimer(): void {
+    function restartTimer(extraMs = 0): void {
       clearTimeout(timer);
       if (!isSettled) {
-        timer = setTimeout(() => abort(new AppError(errorCode)), timeoutMs);
+        timer = setTimeout(
+          () => abort(new AppError(errorCode)),
+          timeoutMs + extraMs,
+        );
       }
     }
 

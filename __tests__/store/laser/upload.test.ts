@@ -1,4 +1,5 @@
 import { createShapeObject } from '../../../src/engine/design/shapeObject';
+import { waitForDuration } from '../../../src/laser/timeouts';
 import { startBurn, stopLaser } from '../../../src/store/laser/burnThunks';
 import { setOriginAtHead } from '../../../src/store/laser/motionThunks';
 import { chooseLaserModel } from '../../../src/store/laser/profileThunks';
@@ -199,6 +200,21 @@ it('completes an upload that takes longer than the stall timeout', async () => {
     app.laser.startedFileNames.length,
     app.laser.records.connectionCount,
   ]).toEqual([1, 1]);
+});
+
+it('waits past the stall timeout for a socket buffer to drain', async () => {
+  const app = await createReadyApp();
+  const transport = app.shared.laserTransport;
+  const sendUpload = transport.sendUpload.bind(transport);
+  transport.sendUpload = async request => {
+    request.onProgress(500000, 500000);
+    await waitForDuration(30000);
+    return sendUpload(request);
+  };
+
+  await app.sendDesign();
+
+  expect(app.laser.startedFileNames).toHaveLength(1);
 });
 
 it('starts nothing once the app has left the foreground', async () => {
