@@ -4,8 +4,9 @@ import { useAppNavigation } from '../../hooks/routes';
 import { useAppSelector } from '../../hooks/store';
 import { selectHasPro, selectUser } from '../../store/slices/accountSlice';
 import type { RootState } from '../../store/types';
-import { Radius, Spacing } from '../../theme';
+import { MaxWidth, Radius, Spacing } from '../../theme';
 import { EmptyState, Row, Skeleton } from '../ui';
+import { useColumnCount } from './useColumnCount';
 
 /** True until the first sync of this user on this device has said whether they have designs. */
 function selectIsLoadingLibrary(state: RootState): boolean {
@@ -19,11 +20,12 @@ export function NoDesigns({ mascotSize }: { mascotSize?: number }) {
   const navigation = useAppNavigation();
   const hasPro = useAppSelector(selectHasPro);
   const isLoading = useAppSelector(selectIsLoadingLibrary);
+  const columnCount = useColumnCount(MaxWidth.readable);
 
   if (isLoading) {
     return (
       <Row gap={Spacing.md}>
-        {[0, 1].map(index => (
+        {Array.from({ length: columnCount }, (_, index) => (
           <View key={index} style={styles.cell}>
             <Skeleton height={190} borderRadius={Radius.card} />
           </View>
