@@ -13,7 +13,12 @@ import {
   type FillRuleName,
 } from '../geometry/clipper';
 import { coversBounds, cropRings } from '../geometry/cropRings';
-import { countVertices, listCoordinates } from '../geometry/polygon';
+import {
+  countVertices,
+  isStarShaped,
+  listCoordinates,
+  orientRings,
+} from '../geometry/polygon';
 import type { Bounds, Coordinates, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import { MAX_CLIPPED_VERTEX_COUNT } from './limits';
@@ -94,8 +99,13 @@ export function createAreaClipper(slicer: TimeSlicer): AreaClipper {
   }
 
   return {
-    normalize: (rings, fillRule) =>
-      combineInTiles(subject => unionRings(subject, fillRule), rings, []),
+    async normalize(rings, fillRule) {
+      const bounds = rings.length === 1 && calculateBounds(rings);
+      // Circles, rectangles and most small shapes need only their direction, under either rule.
+      return bounds && isStarShaped(rings[0], getBoundsCenter(bounds))
+        ? orientRings([...rings])
+        : combineInTiles(subject => unionRings(subject, fillRule), rings, []);
+    },
     intersect: (subject, clip) => combineInTiles(intersectRings, subject, clip),
     subtract: (subject, clip) => combineInTiles(subtractRings, subject, clip),
     coversBounds(rings, bounds) {

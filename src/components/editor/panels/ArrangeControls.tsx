@@ -19,7 +19,6 @@ import {
   AppText,
   Button,
   Icon,
-  IconButton,
   NumberField,
   Row,
   Touchable,
@@ -48,17 +47,27 @@ function CutLineControls({ fieldStyle }: { fieldStyle: ViewStyle }) {
 
   return (
     <Row align="flex-start" gap={6} shouldWrap>
-      <NumberField
-        label={t('editor.selection.cutLineOffset')}
-        unit={t('common.units.mm')}
-        value={typedOffsetMm ?? proposedOffsetMm}
-        range={CUT_LINE_OFFSET_RANGE_MM}
-        onCommit={value => {
-          typedOffsetRef.current = value;
-          setTypedOffsetMm(value);
-        }}
-        style={fieldStyle}
-      />
+      {controller ? (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('common.cancel')}
+          onPress={() => controller.abort()}
+          style={[styles.cutButton, styles.cancelButton, fieldStyle]}
+        />
+      ) : (
+        <NumberField
+          label={t('editor.selection.cutLineOffset')}
+          unit={t('common.units.mm')}
+          value={typedOffsetMm ?? proposedOffsetMm}
+          range={CUT_LINE_OFFSET_RANGE_MM}
+          onCommit={value => {
+            typedOffsetRef.current = value;
+            setTypedOffsetMm(value);
+          }}
+          style={fieldStyle}
+        />
+      )}
       <Button
         variant="tinted"
         size="small"
@@ -68,14 +77,6 @@ function CutLineControls({ fieldStyle }: { fieldStyle: ViewStyle }) {
         onPress={submitCutLine}
         style={styles.cutButton}
       />
-      {controller && (
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={t('common.cancel')}
-          onPress={() => controller.abort()}
-        />
-      )}
     </Row>
   );
 }
@@ -168,5 +169,6 @@ const styles = StyleSheet.create({
     borderRadius: Radius.field,
     backgroundColor: Colors.field,
   },
+  cancelButton: { flex: 1, paddingHorizontal: 0 },
   cutButton: { flex: 2.4, minHeight: 54, borderRadius: Radius.field },
 });
