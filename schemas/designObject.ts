@@ -8,7 +8,7 @@ export const TEXT_SIZE_RANGE_MM = { min: 1, max: 1000 };
 export const MAX_TEXT_LENGTH = 500;
 
 /** An immutable file, relative to the app's data directory. An edit writes a new file. */
-export const mediaPathSchema = z
+const mediaPathSchema = z
   .string()
   .regex(/^media\/[A-Za-z0-9_-]{1,64}\.(png|jpg|svg|json)$/);
 
@@ -65,7 +65,7 @@ export const SHAPE_TYPES = [
   'ring',
 ] as const;
 
-export const shapePayloadSchema = z.object({
+const shapePayloadSchema = z.object({
   /** `toneRamp` is the test card's light-to-dark gradient, burnt in the object's `photoMode`. */
   type: z.enum([...SHAPE_TYPES, 'toneRamp']),
   /** Thickness measured inwards from the edge; 0 is a solid shape. A line ignores it: its thickness is `h_mm`. */
@@ -75,15 +75,15 @@ export const shapePayloadSchema = z.object({
   pointCount: z.int().min(3).max(24),
 });
 
-export const artPayloadSchema = z.object({ artId: idSchema });
+const artPayloadSchema = z.object({ artId: idSchema });
 
-export const pathPayloadSchema = z.object({
+const pathPayloadSchema = z.object({
   /** A `drawing` holds pen and eraser strokes; a `contour` holds the rings of "Add cut line". */
   type: z.enum(['drawing', 'contour']),
   pointsUri: mediaPathSchema,
 });
 
-export const svgPayloadSchema = z.object({
+const svgPayloadSchema = z.object({
   sourceUri: mediaPathSchema,
   /** Keyed by the colour keys that the importer reports. */
   operationsByColor: z.record(
@@ -92,7 +92,7 @@ export const svgPayloadSchema = z.object({
   ),
 });
 
-export const imagePayloadSchema = z.object({
+const imagePayloadSchema = z.object({
   imageUri: mediaPathSchema,
   /** The subject mask; it applies while the object's `bgRemoved` is true. */
   maskUri: mediaPathSchema.optional(),

@@ -22,7 +22,6 @@ export const BED_CORNERS = [
   'rearLeft',
   'rearRight',
 ] as const;
-export type BedCorner = (typeof BED_CORNERS)[number];
 
 export const BED_SIZE_RANGE_MM = { min: 50, max: 1000 };
 export const MAX_S_RANGE = { min: 1, max: 100000, isInteger: true };

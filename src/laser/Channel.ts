@@ -3,7 +3,7 @@ import { createLineSplitter, parseLine, type LaserLine } from './lineParser';
 import { REPLY_TIMEOUT_MS, runWithTimeout } from './timeouts';
 import type { LaserAddress, LaserSocket, LaserTransport } from './transport';
 
-export const REALTIME_BYTES = {
+const REALTIME_BYTES = {
   statusQuery: 0x3f,
   feedHold: 0x21,
   cycleStart: 0x7e,

@@ -4,7 +4,7 @@ import { LaserLink, type Endpoint, type LinkOptions } from './LaserLink';
 import type { LaserState } from './laserState';
 import { REPLY_TIMEOUT_MS, runWithTimeout, waitForDuration } from './timeouts';
 
-export const POLL_INTERVAL_MS = 500;
+const POLL_INTERVAL_MS = 500;
 const MAX_UNANSWERED_POLL_COUNT = REPLY_TIMEOUT_MS / POLL_INTERVAL_MS;
 
 /** A one-client laser closes a new connection until it notices that the previous one is dead. */

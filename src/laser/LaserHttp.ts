@@ -4,7 +4,7 @@ import { REPLY_TIMEOUT_MS, runWithTimeout } from './timeouts';
 import type { HttpResponse, LaserAddress, LaserTransport } from './transport';
 
 /** A large file takes minutes, so only a stall times out. */
-export const UPLOAD_STALL_TIMEOUT_MS = 20000;
+const UPLOAD_STALL_TIMEOUT_MS = 20000;
 
 /** Generous assumptions, not measurements: a phone's socket buffer, and a slow card. */
 const SOCKET_BUFFER_BYTES = 1000000;
