@@ -44,7 +44,11 @@ export function SheetAwareInput(
       placeholderTextColor={Colors.textSecondary}
       cursorColor={Colors.primary}
       {...props}
-      style={[fieldStyles.input, props.style]}
+      style={[
+        fieldStyles.input,
+        props.value === '' && styles.emptyInput,
+        props.style,
+      ]}
     />
   );
 }
@@ -163,6 +167,8 @@ const styles = StyleSheet.create({
   invalidBox: { borderColor: Colors.danger },
   texts: { flex: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+  // A bold placeholder reads as text that is already entered.
+  emptyInput: { fontFamily: FontFamily.regular },
   multilineInput: { maxHeight: 180, textAlignVertical: 'top' },
   error: { paddingHorizontal: Spacing.xs },
 });
