@@ -16,6 +16,7 @@ import { IconButton } from './IconButton';
 import { useOverlayRegistration } from './OverlayProvider';
 import { Row } from './Row';
 import { useFocusedFieldScroll } from './useFocusedFieldScroll';
+import { useSheetPortal } from './useSheetPortal';
 
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
 /** Without a threshold, the sheet's pan takes the sideways drags of lists and sliders on Android. */
@@ -60,6 +61,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   const isOpenRef = useRef(false);
   const scrollRef = useFocusedFieldScroll();
+  const { portalName, releasePortal } = useSheetPortal(isOpen);
   useOverlayRegistration(isOpen);
   useBackHandler(isOpen, onClose);
 
@@ -76,6 +78,7 @@ export function Sheet({
   }, [isOpen]);
 
   function handleDismiss() {
+    releasePortal();
     if (isOpenRef.current) {
       isOpenRef.current = false;
       onClose();
@@ -99,6 +102,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={sheetRef}
+      name={portalName}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={title}
