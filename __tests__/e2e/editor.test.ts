@@ -50,7 +50,7 @@ async function tapCanvas(app, point) {
   await app.page.touchscreen.tap(point.x, point.y);
 }
 
-it('fits a design to a 90 × 90 mm rectangle with a 2 mm margin: its longer side is 86 mm', async () => {
+it('acceptance check 7: fits a design to a 90 × 90 mm rectangle with a 2 mm margin: its longer side is 86 mm', async () => {
   const app = await openEditor();
   await addText(app, 'Sam &\nLee');
 

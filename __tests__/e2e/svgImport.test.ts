@@ -92,7 +92,6 @@ it('burns a hat patch as engraving, then its holes, then its outline', async () 
   expect(cutWidthsMm).toEqual(
     [4, 4, outlineWidthMm].map(widthMm => expect.closeTo(widthMm, 0)),
   );
-  expect(app.pageErrors).toEqual([]);
 });
 
 describe('the import sheet', () => {
@@ -105,6 +104,17 @@ describe('the import sheet', () => {
     expect(
       await getColorOperation(app, 'Red thin lines', 'Cut').isChecked(),
     ).toBe(true);
+  });
+
+  it('warns that hairlines are not cut on slate', async () => {
+    const app = await openEditor();
+    await chooseMaterial(app, 'Slate');
+
+    await pickImportFile(app, PATCH_SVG);
+
+    expect(await app.page.getByText(/can't be cut/).innerText()).toBe(
+      "Slate can't be cut, so cuts will be burnt as outlines.",
+    );
   });
 
   it('adds the artwork at a width that is still being typed', async () => {

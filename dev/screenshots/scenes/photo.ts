@@ -47,6 +47,15 @@ export const showPhotoNotices: Scene = async ({ openApp, capture }) => {
   await capture('nothing-to-burn');
 };
 
+export const showMissingSubject: Scene = async ({ openApp, capture }) => {
+  const app = await openApp({ storedState: createCachedAccountState('pro') });
+  await openNewDesign(app);
+  await addPhoto(app, await createBlankImage('gray'));
+  await app.tap('Remove background', 'switch');
+  await app.waitForText('Erase by hand');
+  await capture('no-subject');
+};
+
 export const showPhotoEditing: Scene = async ({ openApp, capture }) => {
   const app = await openApp({ storedState: createCachedAccountState('pro') });
   await openNewDesign(app);

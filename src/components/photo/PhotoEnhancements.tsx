@@ -33,6 +33,7 @@ export function PhotoEnhancements({
   const { progress, failure, runTask, cancelTask } = useAbortableTask();
   const [isMaskOpen, setIsMaskOpen] = useState(false);
   const { id, bgRemoved, payload } = object;
+  const hasNoSubject = failure?.code === 'subjectNotFound';
 
   function toggleLaserReady() {
     if (payload.laserReady) {
@@ -100,10 +101,10 @@ export function PhotoEnhancements({
       )}
       {failure && !payload.maskUri && (
         <Notice
-          tone="danger"
+          tone={hasNoSubject ? 'neutral' : 'danger'}
           message={describeFailure(failure)}
           actions={[
-            failure.code === 'subjectNotFound'
+            hasNoSubject
               ? { label: t('photo.mask.eraseByHand'), onPress: openMaskSheet }
               : { label: t('common.retry'), onPress: toggleBackground },
           ]}
