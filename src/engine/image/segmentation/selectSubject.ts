@@ -2,6 +2,7 @@ import type { TimeSlicer } from '../../task';
 import { growCandidate, type Scene } from './candidates';
 import { completeSubject } from './completeSubject';
 import { rateCandidate, type Candidate } from './rateCandidate';
+import { sumOver, type Regions } from './regions';
 import type { Saliency } from './saliency';
 
 interface Framing {
@@ -63,16 +64,36 @@ async function voteOnCandidates(
   return result.score > -Infinity ? result : null;
 }
 
+/** Returns the fraction of the regions around `inner` that belong to `outer`. */
+function measureSurrounding(
+  { neighbors }: Regions,
+  inner: Candidate,
+  outer: Candidate,
+): number {
+  const ring = neighbors
+    .filter((_, region) => inner.labels[region])
+    .flat()
+    .filter(region => !inner.labels[region]);
+  return sumOver(ring, region => outer.labels[region]) / ring.length;
+}
+
 /**
  * A close-up's score is lowered by the border that it touches, so it need not win outright. The
- * more of the frame the wide shot's subject spans, the likelier it is part of something larger.
- * The coefficients were fitted on labelled photos and crops of them.
+ * wide shot's subject is likelier to be part of something larger when it spans much of the frame,
+ * or when the close-up surrounds it, as hair and a collar do a face. The coefficients were fitted
+ * on labelled photos and crops of them.
  */
-function isCloseUpLikelier(wide: Candidate, closeUp: Candidate): boolean {
+function isCloseUpLikelier(
+  regions: Regions,
+  wide: Candidate,
+  closeUp: Candidate,
+): boolean {
   const sizeBonus = 1.6 + 1.2 * Math.log(wide.areaFraction) + 1.5 * wide.extent;
+  const surroundingBonus =
+    measureSurrounding(regions, wide, closeUp) > 0.8 ? 0.65 : 0;
   return (
     closeUp.bottomCoverage > MIN_BOTTOM_COVERAGE &&
-    closeUp.score + sizeBonus > wide.score
+    closeUp.score + Math.max(sizeBonus, surroundingBonus) > wide.score
   );
 }
 
@@ -96,7 +117,8 @@ export async function selectSubject(
     slicer,
   );
   const isCloseUp =
-    closeUp && (wide.isFragment || isCloseUpLikelier(wide, closeUp));
+    closeUp &&
+    (wide.isFragment || isCloseUpLikelier(scene.regions, wide, closeUp));
   const labels = isCloseUp
     ? closeUp.labels.map((label, region) =>
         Math.max(label, wide.labels[region]),
