@@ -137,6 +137,9 @@ it('burns the dark tones on slate once invert is turned off', async () => {
   await app.tap('Off', 'radio');
 
   await waitForTone(app, cheek, tone => tone < 120);
+  expect(
+    await app.page.getByRole('button', { name: 'Invert: off' }).count(),
+  ).toBe(1);
 });
 
 it('redraws while a slider moves, and undoes the drag in one step', async () => {
@@ -191,6 +194,11 @@ it('removes the background, and restores a part of it with the Keep brush', asyn
   await waitForSheetToClose(app);
 
   await waitForTone(app, sky, tone => tone > 140);
+  expect(
+    await app.page
+      .getByRole('switch', { name: 'Remove background' })
+      .isChecked(),
+  ).toBe(true);
 });
 
 it('closes Touch up completely, although the photo is redrawn while it closes', async () => {
