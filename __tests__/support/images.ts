@@ -21,7 +21,7 @@ export function getPixel({ width, pixels }, x, y) {
   return [...pixels.subarray(4 * (y * width + x), 4 * (y * width + x + 1))];
 }
 
-export function openSharp({ width, height, pixels }) {
+function openSharp({ width, height, pixels }) {
   return sharp(Buffer.from(pixels), { raw: { width, height, channels: 4 } });
 }
 

@@ -146,7 +146,7 @@ export class Controller {
     this.machine.checkDoor();
     this.repeatedErrorCode = null;
     this.isAwaitingReset = false;
-    this.statusReporter.restartCadence();
+    this.statusReporter.resetPeriodicFields();
     this.host.broadcast.sendLines('', family.banner);
     if (this.machine.isAlarmed) {
       this.host.broadcast.sendLines("[MSG:'$H'|'$X' to unlock]");

@@ -74,7 +74,7 @@ export class HttpService {
     const { firmwareInfo, isFirmwareInfoRefusedInMotion } =
       this.hardware.family;
     if (!job) {
-      this.tcp.noteHttpCommand();
+      this.tcp.recordHttpCommand();
     }
     if (isFirmwareInfoRefusedInMotion && machine.canAdvance) {
       return { status: 503, body: 'Try again when not moving\n' };

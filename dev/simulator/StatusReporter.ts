@@ -21,7 +21,7 @@ export class StatusReporter {
     this.machine = machine;
   }
 
-  restartCadence(): void {
+  resetPeriodicFields(): void {
     this.periodicFields.clear();
   }
 

@@ -75,7 +75,7 @@ export class TcpService implements Client {
     return () => this.changePauseCount(-1);
   }
 
-  noteHttpCommand(): void {
+  recordHttpCommand(): void {
     this.connections.forEach(connection => {
       connection.hasSeenHttpCommand = true;
     });

@@ -2,7 +2,7 @@ import { createBitmapRowReader } from '../../../src/engine/image/bitmapRowReader
 import { createImageObject } from '../../../src/engine/image/imageObject';
 import { resolveImageLayer } from '../../../src/engine/image/resolveImageLayer';
 
-export const IMAGE_PATH = 'media/image.png';
+const IMAGE_PATH = 'media/image.png';
 export const MASK_PATH = 'media/mask.png';
 
 export function createObject(

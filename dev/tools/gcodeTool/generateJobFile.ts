@@ -48,7 +48,11 @@ function assertConsistentOptions(
     throw new UsageError('Give one of an input file, --text and --grid-size.');
   }
   const valueCount = gridSize ? 2 : 1;
-  if ([powerPercent, feedMmPerMin].some(v => v && v.length !== valueCount)) {
+  if (
+    [powerPercent, feedMmPerMin].some(
+      values => values && values.length !== valueCount,
+    )
+  ) {
     throw new UsageError(
       'Power and feed take MIN-MAX with --grid-size, and one value otherwise.',
     );

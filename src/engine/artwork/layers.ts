@@ -6,6 +6,7 @@ import {
   transformPolylines,
   transformRings,
 } from '../geometry/matrix';
+import { listCoordinates } from '../geometry/polygon';
 import type { Bounds, Coordinates, Matrix } from '../geometry/types';
 import type { ArtworkLayer } from './types';
 
@@ -16,7 +17,7 @@ export function listInkPaths(layers: ArtworkLayer[]): Coordinates[] {
       case 'fill':
         return layer.rings;
       case 'line':
-        return layer.polylines.map(polyline => polyline.coordinates);
+        return listCoordinates(layer.polylines);
       case 'bitmap':
         return [layer.hull];
     }

@@ -20,8 +20,8 @@ import { createEllipseRing } from '../geometry/curves';
 import { transformPoint } from '../geometry/matrix';
 import { containsPoint, toPoints } from '../geometry/polygon';
 import type { Bounds, Coordinates, Point } from '../geometry/types';
+import { ALIGNMENT_RATIOS } from '../text/layOutText';
 
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 /** Text that was fitted to the margin touches it, and must not count as overflowing. */
 const TOLERANCE_MM = 0.05;
 const BORDER_CLEARANCE_MM = 1;
@@ -41,7 +41,7 @@ export function findTemplateText({ template, objectId }: Template): TextObject {
 function getAnchor(object: TextObject): Point {
   return transformPoint(
     {
-      x: object.w_mm * ALIGNMENT_FRACTIONS[object.payload.align],
+      x: object.w_mm * ALIGNMENT_RATIOS[object.payload.align],
       y: object.h_mm / 2,
     },
     getObjectMatrix(object),

@@ -27,7 +27,8 @@ const ROTATE_HANDLE_DISTANCE_PT = 28;
 /** A shorter edge has no room for a handle between its corners. */
 const MIN_STRETCH_EDGE_PT = 56;
 
-export function calculateDistance(first: Point, second: Point): number {
+/** A worklet can call only worklets, so this cannot be the function of geometry/polygon. */
+function calculateDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
@@ -114,7 +115,7 @@ export function findHandleAt(
   point: Point,
   scale: number,
 ): Point | 'rotate' | null {
-  // Inside a small frame the handles yield, or they would leave nowhere to move it by.
+  // Inside a small frame the handles' radius shrinks, so that an area remains for moving it.
   let bestDistance = isInsideBox(frame, point, 0)
     ? Math.min(
         TOUCH_RADIUS_PT / scale,

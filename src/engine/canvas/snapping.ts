@@ -51,7 +51,7 @@ function findNearestSnap(
   return snap;
 }
 
-/** A centre wins over a nearer edge, because centring is what a design needs most. */
+/** A centre takes precedence over a nearer edge, because centring is what a design needs most. */
 function snapAxis(
   min: number,
   max: number,

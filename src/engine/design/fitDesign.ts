@@ -22,7 +22,7 @@ export interface Fit {
  * A circle fits the smallest circle round the ink: fitting the ink's bounds would push the corners
  * of a square design off the item. Returns null when the ink has no extent.
  */
-export function calculateFit(
+function calculateFit(
   { layers, bounds }: Artwork,
   { shape, w_mm, h_mm, margin_mm }: FitTarget,
 ): Fit | null {

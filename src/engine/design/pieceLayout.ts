@@ -4,6 +4,7 @@ import {
   expandBounds,
   getBoundsHeight,
   getBoundsWidth,
+  getLongerSide,
   mergeBounds,
 } from '../geometry/bounds';
 import type { Bounds } from '../geometry/types';
@@ -21,10 +22,6 @@ export interface PieceLayout {
   bounds: Bounds;
   /** The longer side of `bounds`. */
   sizeMm: number;
-}
-
-function getLongerSide(bounds: Bounds): number {
-  return Math.max(getBoundsWidth(bounds), getBoundsHeight(bounds));
 }
 
 function createSheet(inkBounds: Bounds): ItemShape {

@@ -110,7 +110,7 @@ export async function createCutContour(
   const inkRings: Rings = [];
   for (const polyline of layers.flatMap(listPolylines)) {
     const bounds = calculateBounds([polyline.coordinates]);
-    // The contour cannot enter the hollows of a detail this small.
+    // The contour cannot enter the concavities of a detail this small.
     const isDetail =
       bounds && getLongerSide(bounds) <= offsetMm + bridgeRadiusMm;
     const hull = isDetail && {

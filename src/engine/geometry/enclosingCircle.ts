@@ -1,4 +1,4 @@
-import { toPoints } from './polygon';
+import { calculateDistance, toPoints } from './polygon';
 import type { Coordinates, Point } from './types';
 
 export interface Circle {
@@ -7,10 +7,6 @@ export interface Circle {
 }
 
 const RADIUS_TOLERANCE = 1e-7;
-
-function calculateDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
 
 function isOutside(point: Point, { center, radius }: Circle): boolean {
   return calculateDistance(point, center) > radius + RADIUS_TOLERANCE;

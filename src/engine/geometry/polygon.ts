@@ -12,6 +12,10 @@ export function calculateSignedArea(ring: Coordinates): number {
   return doubleArea / 2;
 }
 
+export function calculateDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 export function calculateLength({ coordinates, isClosed }: Polyline): number {
   let length = 0;
   let previous = isClosed ? coordinates.length - 2 : 0;

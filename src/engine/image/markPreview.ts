@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import type { BitmapLayer } from '../artwork/types';
 import { createScale, multiplyMatrices } from '../geometry/matrix';
 import type { Matrix } from '../geometry/types';
@@ -113,9 +114,7 @@ export async function createBurnPreview(
 
 /** Paints `coverage` as `markColor` (`#RRGGBB`) on transparent, with the dot gain of a real burn. */
 export function paintMarks(coverage: Plane, markColor: string): RgbaImage {
-  const [red, green, blue] = [1, 3, 5].map(index =>
-    parseInt(markColor.slice(index, index + 2), 16),
-  );
+  const { r: red, g: green, b: blue } = colord(markColor).toRgb();
   const palette = Uint32Array.from({ length: 256 }, (_, value) => {
     const alpha = Math.round(255 * applyDotGain(value / 255));
     return red | (green << 8) | (blue << 16) | (alpha << 24);

@@ -51,7 +51,7 @@ function diffuseRow(
 
 function createDotQuantizer(columnCount: number): Quantizer {
   const errors = new Float64Array(columnCount + 2);
-  // Alternating the direction breaks up the diagonal trails of one-way diffusion.
+  // Alternating the direction breaks up the diagonal artifacts of one-way diffusion.
   let isLeftToRight = true;
   return {
     maxLevel: 1,

@@ -34,7 +34,7 @@ const DETAIL_MM = { dots: 0.1, shading: 0.08 };
 const DECODE_STEP_PX = 256;
 const SHARPEN_RADIUS_DOTS = 3;
 
-export function isImageInverted(
+function isImageInverted(
   { invert }: Pick<DesignObject, 'invert'>,
   isDarkMaterial: boolean,
 ): boolean {

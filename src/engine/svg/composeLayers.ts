@@ -76,7 +76,7 @@ export async function composeLayers(
   const lines: Record<LineOperation, Polyline[][]> = { score: [], cut: [] };
   const outlinedRingsByColor = new Map<string, Coordinates[][]>();
 
-  /** In a stack of shapes most are buried, and culling those spares their knock-outs. Call it front to back. */
+  /** In a stack of shapes most are occluded, and culling those spares their knock-outs. Call it front to back. */
   function cullPaint(paint: SvgPaint): boolean {
     const isSolid = getOperation(paint) === 'engrave' || hidesEngraving(paint);
     return (

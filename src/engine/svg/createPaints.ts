@@ -37,7 +37,7 @@ export interface PaintOptions {
 
 type ShapePaint = Omit<SvgPaint, 'shapeIndex'>;
 
-/** Exporters size the page to the artwork with some rounding, which must not shave a cut. */
+/** Exporters size the page to the artwork with some rounding, which must not clip a cut. */
 const PAGE_MARGIN_RATIO = 0.01;
 
 /** Flattens and clips `shapes`. What is not visible yields no paint. */

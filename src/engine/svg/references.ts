@@ -7,7 +7,7 @@ import {
 import type { SvgDocument, SvgElement } from './types';
 import { parseUrl } from './values';
 
-/** Elements that draw nothing where they stand. */
+/** Elements that are rendered only by reference. */
 const DEFINITION_NAMES = new Set([
   'clipPath',
   'defs',
@@ -79,7 +79,7 @@ function measureGeometryLength({ name, attributes, nodes }: SvgElement) {
 }
 
 /**
- * Refuses reference cycles and runaway copies. Each element is measured once, so the time is linear
+ * Refuses reference cycles and excessive expansion. Each element is measured once, so the time is linear
  * in the file, however large its expansion.
  */
 export function assertFiniteExpansion(document: SvgDocument): void {

@@ -85,7 +85,7 @@ export interface SvgElement {
   name: string;
   /** `xlink:href` is stored as `href`. */
   attributes: Partial<Record<string, string>>;
-  /** The winners of the CSS cascade, presentation attributes included. */
+  /** The cascaded CSS values, presentation attributes included. */
   declarations: Partial<Record<string, string>>;
   parent: SvgElement | null;
   children: SvgElement[];

@@ -14,7 +14,7 @@ import { shapeLine, type ShapedGlyph, type ShapedLine } from './shapeLine';
 export type TextPayload = TextObject['payload'];
 
 /** The share of a line's spare width that lies to its left. */
-const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
+export const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
 /** Keeps small text smooth when the canvas zooms in or a handle enlarges it. */
 const MAX_TOLERANCE_EM = 1 / 1000;

@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import type { FitTarget } from '../../../schemas/design';
 import type { MaterialLook } from '../../theme/materialLooks';
 import { transformLayers } from '../artwork/layers';
@@ -27,7 +28,8 @@ export const THUMBNAIL_SIZE_PX = 384;
 const MARGIN_PX = 2;
 
 function parseColor(color: string): number[] {
-  return [1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16));
+  const { r, g, b } = colord(color).toRgb();
+  return [r, g, b];
 }
 
 function createItemRing(item: ItemShape) {

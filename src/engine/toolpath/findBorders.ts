@@ -5,6 +5,7 @@ import {
 } from '../geometry/bounds';
 import { CURVE_TOLERANCE_MM } from '../geometry/curves';
 import {
+  calculateDistance,
   calculateLength,
   calculateSignedArea,
   toPoints,
@@ -47,10 +48,6 @@ interface SmoothRing
   lengthMm: number;
 }
 
-function measureDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
-
 function mapEdges<T>(
   vertices: Point[],
   mapEdge: (from: Point, to: Point, index: number) => T,
@@ -62,7 +59,7 @@ function mapEdges<T>(
 
 function listDirections(vertices: Point[]): Point[] {
   return mapEdges(vertices, (from, to) => {
-    const length = measureDistance(from, to);
+    const length = calculateDistance(from, to);
     return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
   });
 }
@@ -71,8 +68,8 @@ function mergeCloseVertices(points: Point[]): Point[] {
   const vertices = [points[0]];
   for (const point of points) {
     if (
-      measureDistance(vertices[vertices.length - 1], point) >= MIN_EDGE_MM &&
-      measureDistance(points[0], point) >= MIN_EDGE_MM
+      calculateDistance(vertices[vertices.length - 1], point) >= MIN_EDGE_MM &&
+      calculateDistance(points[0], point) >= MIN_EDGE_MM
     ) {
       vertices.push(point);
     }
@@ -125,7 +122,7 @@ function measureEdgeDistance(point: Point, from: Point, to: Point): number {
   const projection =
     ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy);
   const fraction = Math.min(1, Math.max(0, projection));
-  return measureDistance(point, {
+  return calculateDistance(point, {
     x: from.x + dx * fraction,
     y: from.y + dy * fraction,
   });

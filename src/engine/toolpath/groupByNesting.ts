@@ -52,15 +52,15 @@ export async function groupByNesting(
 
   // Sweeps from left to right, so that each centre meets only the bounds that span its X.
   // A straight line encloses nothing.
-  const waiting = nodes
+  const pending = nodes
     .filter(({ area }) => area >= MIN_ENCLOSED_AREA_MM2)
     .sort((a, b) => b.bounds.minX - a.bounds.minX);
   let active: NestingNode[] = [];
   nodes.sort((a, b) => a.center.x - b.center.x);
   await forEachSliced(nodes, slicer, node => {
     const { x, y } = node.center;
-    while (waiting.length > 0 && waiting[waiting.length - 1].bounds.minX <= x) {
-      active.push(...waiting.splice(-1));
+    while (pending.length > 0 && pending[pending.length - 1].bounds.minX <= x) {
+      active.push(...pending.splice(-1));
     }
     active = active.filter(({ bounds }) => bounds.maxX >= x);
     node.parents = active.filter(

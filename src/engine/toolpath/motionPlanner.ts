@@ -136,7 +136,7 @@ export function createMotionPlanner(machine: Machine): MotionPlanner {
     }
   }
 
-  function changeCourse(unitX: number, unitY: number, feed: number): void {
+  function changeDirection(unitX: number, unitY: number, feed: number): void {
     const speed =
       Math.min(feed, limitByAxes(maxFeedMmPerMin, unitX, unitY)) / 60;
     let limitSquared = Math.min(speed, last.speed) ** 2;
@@ -160,7 +160,7 @@ export function createMotionPlanner(machine: Machine): MotionPlanner {
     const dy = Math.round(yUm / STEP_UM) - headYSteps;
     const stepCount = Math.sqrt(dx * dx + dy * dy);
     if (stepCount > 0) {
-      changeCourse(dx / stepCount, dy / stepCount, feedMmPerMin);
+      changeDirection(dx / stepCount, dy / stepCount, feedMmPerMin);
       queueBlock((stepCount * STEP_UM) / UM_PER_MM);
       headXSteps += dx;
       headYSteps += dy;
@@ -184,7 +184,7 @@ export function createMotionPlanner(machine: Machine): MotionPlanner {
     for (let index = 0, count = lengthsUm.length; index < count; index++) {
       const isRapid: boolean = powers[index] === RAPID;
       if (isRapid !== wasRapid) {
-        changeCourse(unitX, 0, isRapid ? Infinity : feedMmPerMin);
+        changeDirection(unitX, 0, isRapid ? Infinity : feedMmPerMin);
         wasRapid = isRapid;
       }
       queueBlock(lengthsUm[index] / UM_PER_MM);

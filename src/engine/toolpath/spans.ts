@@ -28,7 +28,7 @@ function combineSpans(
   return result;
 }
 
-export function unionSpans(first: Spans, second: Spans): Spans {
+function unionSpans(first: Spans, second: Spans): Spans {
   return combineSpans(first, second, (a, b) => a || b);
 }
 
