@@ -64,6 +64,8 @@ function registerRoutes(server: FastifyInstance, context: ServerContext) {
   }
 }
 
+const SHUTDOWN_TIMEOUT_MS = 8000;
+
 /** Migrates the database and starts the job workers. The caller listens, and `close` stops it all. */
 export async function createServer(
   config: ServerConfig,
@@ -91,6 +93,13 @@ export async function createServer(
     logger: server.log,
   };
 
+  // Node waits without limit for a connection that has sent no complete request.
+  server.addHook('preClose', async () => {
+    setTimeout(
+      () => server.server.closeAllConnections(),
+      SHUTDOWN_TIMEOUT_MS,
+    ).unref();
+  });
   const shutdown = new AbortController();
   server.addHook('onClose', async () => {
     const queueStopped = context.queue.stop();
