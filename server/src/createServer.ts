@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
