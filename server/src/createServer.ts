@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
@@ -96,10 +96,9 @@ export async function createServer(
 
   // Node waits without limit for a connection that has sent no complete request.
   server.addHook('preClose', async () => {
-    setTimeout(
-      () => server.server.closeAllConnections(),
-      SHUTDOWN_TIMEOUT_MS,
-    ).unref();
+    delay(SHUTDOWN_TIMEOUT_MS, null, { ref: false }).then(() =>
+      server.server.closeAllConnections(),
+    );
   });
   const shutdown = new AbortController();
   server.addHook('onClose', async () => {
