@@ -15,7 +15,7 @@ import {
   isInsideRegion,
   type ClipRegion,
 } from './clipRegion';
-import { WHITE_HEX } from './color';
+import { WHITE_HEX, type PaintColor } from './color';
 import {
   createShapeFlattener,
   type FlatShape,
@@ -35,10 +35,24 @@ export interface PaintOptions {
   slicer: TimeSlicer;
 }
 
-type ShapePaint = Omit<SvgPaint, 'shapeIndex'>;
-
 /** Exporters size the page to the artwork with some rounding, which must not clip a cut. */
 const PAGE_MARGIN_RATIO = 0.01;
+
+/** Returns null when there is nothing to paint. */
+function createPaint(
+  shapeIndex: number,
+  { hex, isOpaque }: PaintColor,
+  rings: Coordinates[],
+  isOriented: boolean,
+  stroke?: SvgPaint['stroke'],
+): SvgPaint | null {
+  const bounds = calculateBounds(
+    stroke?.isHairline ? listCoordinates(stroke.centerLines) : rings,
+  );
+  return (
+    bounds && { shapeIndex, hex, isOpaque, rings, isOriented, bounds, stroke }
+  );
+}
 
 /** Flattens and clips `shapes`. What is not visible yields no paint. */
 export async function createPaints(
@@ -59,13 +73,6 @@ export async function createPaints(
     pageBounds &&
     createPageRegion(pageBounds, PAGE_MARGIN_RATIO * getLongerSide(pageBounds));
 
-  function reportOverhang(paths: Coordinates[], hex: string): void {
-    const bounds = calculateBounds(paths);
-    if (page && bounds && hex !== WHITE_HEX && !isInsideRegion(page, bounds)) {
-      addNotice('outsidePage');
-    }
-  }
-
   /** A replacement font may be wider than the original, and must not lose letters for that. */
   function isTextOnPage({ isText }: Shape, { fillRings, stroke }: FlatShape) {
     const bounds =
@@ -74,78 +81,81 @@ export async function createPaints(
     return bounds && pageBounds && intersectsBounds(bounds, pageBounds);
   }
 
-  async function createFillPaint(
-    { fill, fillRule }: Shape,
-    fillRings: Coordinates[],
-    regions: ClipRegion[],
-  ): Promise<ShapePaint | null> {
-    if (!fill) {
-      return null;
-    }
-    let rings =
-      fillRule === 'evenodd'
-        ? await clipper.normalize(fillRings, fillRule)
-        : fillRings;
-    for (const region of regions) {
-      if (region === page) {
-        reportOverhang(rings, fill.hex);
-      }
-      rings = await clipArea(clipper, rings, region);
-    }
-    const bounds = calculateBounds(rings);
-    return (
-      bounds && { ...fill, rings, bounds, isOriented: rings !== fillRings }
+  function reportOverhang({ hex, rings, stroke }: SvgPaint): void {
+    const bounds = calculateBounds(
+      stroke ? listCoordinates(stroke.centerLines) : rings,
     );
+    if (page && bounds && hex !== WHITE_HEX && !isInsideRegion(page, bounds)) {
+      addNotice('outsidePage');
+    }
   }
 
-  async function createStrokePaint(
+  async function clipPaint(
+    paint: SvgPaint,
+    region: ClipRegion,
+  ): Promise<SvgPaint | null> {
+    if (region === page) {
+      reportOverhang(paint);
+    }
+    const rings = await clipArea(clipper, paint.rings, region);
+    const stroke = paint.stroke && {
+      ...paint.stroke,
+      centerLines: clipCenterLines(clipper, paint.stroke.centerLines, region),
+    };
+    const isOriented = paint.isOriented || rings !== paint.rings;
+    return createPaint(paint.shapeIndex, paint, rings, isOriented, stroke);
+  }
+
+  function createStrokePaint(
+    shapeIndex: number,
     { color }: ShapeStroke,
-    { width, centerLines: wholeLines, createRings }: FlatStroke,
-    regions: ClipRegion[],
-  ): Promise<ShapePaint | null> {
+    { width, centerLines: allLines, createRings }: FlatStroke,
+  ): SvgPaint | null {
     // A thin white line is a knock-out like any other white mark, never a cut.
     const isHairline = width <= maxHairlineWidth && color.hex !== WHITE_HEX;
-    let rings = isHairline ? [] : createRings();
-    let centerLines = wholeLines.filter(({ coordinates }) =>
+    const centerLines = allLines.filter(({ coordinates }) =>
       coordinates.some((value, index) => value !== coordinates[index % 2]),
     );
-    for (const region of regions) {
-      if (region === page) {
-        reportOverhang(listCoordinates(centerLines), color.hex);
-      }
-      rings = await clipArea(clipper, rings, region);
-      centerLines = clipCenterLines(clipper, centerLines, region);
-    }
-    const bounds = calculateBounds(
-      isHairline ? listCoordinates(centerLines) : rings,
-    );
+    const rings = isHairline ? [] : createRings();
     const stroke = { centerLines, width, isHairline };
-    return bounds && { ...color, rings, bounds, isOriented: true, stroke };
+    return createPaint(shapeIndex, color, rings, true, stroke);
   }
 
   const paints: SvgPaint[] = [];
-  for (const [shapeIndex, shape] of shapes.entries()) {
+  for (let shapeIndex = 0; shapeIndex < shapes.length; shapeIndex++) {
+    const shape = shapes[shapeIndex];
     const flat = flattenShape(shape);
-    const regions = [
-      ...(shape.clip ? [await resolveRegion(shape.clip)] : []),
-      ...(page && !isTextOnPage(shape, flat) ? [page] : []),
-    ];
-    const fill = await createFillPaint(shape, flat.fillRings, regions);
-    const stroke =
+    const isEvenOdd = shape.fill !== null && shape.fillRule === 'evenodd';
+    const fillRings = isEvenOdd
+      ? await clipper.normalize(flat.fillRings, 'evenodd')
+      : flat.fillRings;
+    let fill =
+      shape.fill && createPaint(shapeIndex, shape.fill, fillRings, isEvenOdd);
+    let stroke =
       shape.stroke &&
       flat.stroke &&
-      (await createStrokePaint(shape.stroke, flat.stroke, regions));
+      createStrokePaint(shapeIndex, shape.stroke, flat.stroke);
+
+    const regions = shape.clip ? [await resolveRegion(shape.clip)] : [];
+    if (page && !isTextOnPage(shape, flat)) {
+      regions.push(page);
+    }
+    for (const region of regions) {
+      if (fill && !isInsideRegion(region, fill.bounds)) {
+        fill = await clipPaint(fill, region);
+      }
+      if (stroke && !isInsideRegion(region, stroke.bounds)) {
+        stroke = await clipPaint(stroke, region);
+      }
+    }
+
     // A hairline in the colour of its own fill only hides seams between shapes; it is no cut.
     const isSeamCover = stroke?.stroke?.isHairline && stroke.hex === fill?.hex;
     const shapePaints = isSeamCover ? [fill] : [fill, stroke];
     if (shape.stroke?.isBelowFill) {
       shapePaints.reverse();
     }
-    for (const paint of shapePaints) {
-      if (paint) {
-        paints.push({ ...paint, shapeIndex });
-      }
-    }
+    paints.push(...shapePaints.filter(paint => paint !== null));
     if (slicer.isDue()) {
       await slicer.yieldToUi(shapeIndex / shapes.length);
     }

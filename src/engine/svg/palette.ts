@@ -41,10 +41,10 @@ export function mergeSimilarColors(
   for (let distance = MIN_CHANNEL_DISTANCE; ; distance *= 1.5) {
     const replacements = clusterColors(hexes, distance);
     if (replacements) {
-      return paints.map(paint => ({
-        ...paint,
-        hex: replacements.get(paint.hex) ?? paint.hex,
-      }));
+      return paints.map(paint => {
+        const hex = replacements.get(paint.hex) ?? paint.hex;
+        return hex === paint.hex ? paint : { ...paint, hex };
+      });
     }
     addNotice('colorsMerged');
   }

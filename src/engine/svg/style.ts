@@ -54,30 +54,40 @@ function resolveVariable(
     : value;
 }
 
-export function inheritStyle(element: SvgElement, parent: Style): Style {
+/** Returns `inherited` itself when `element` changes none of them, as most of a large file's do. */
+function inheritProperties(
+  element: SvgElement,
+  inherited: Properties,
+): Properties {
   const { declarations, attributes } = element;
-  const properties = { ...parent.properties };
-  if (attributes['xml:space'] === 'preserve') {
-    properties['white-space'] = 'pre';
-  }
-  for (const name in declarations) {
+  let changes: Record<string, string> | undefined =
+    attributes['xml:space'] === 'preserve'
+      ? { 'white-space': 'pre' }
+      : undefined;
+  for (const name of Object.keys(declarations)) {
     if (name in INHERITED_DEFAULTS || name.startsWith('--')) {
       const value = resolveVariable(
         declarations[name] ?? '',
         element,
-        parent.properties,
+        inherited,
       );
       if (value && value !== 'inherit') {
-        properties[name] = value;
+        changes ??= {};
+        changes[name] = value;
       }
     }
   }
+  return changes ? { ...inherited, ...changes } : inherited;
+}
+
+export function inheritStyle(element: SvgElement, parent: Style): Style {
+  const { declarations } = element;
   const fontSizeText = declarations['font-size'];
   const fontSize = fontSizeText?.endsWith('%')
     ? (parent.fontSize * parseFloat(fontSizeText)) / 100
     : parseLength(fontSizeText, 'diagonal', parent);
   return {
-    properties,
+    properties: inheritProperties(element, parent.properties),
     opacity: parent.opacity * parseOpacity(declarations.opacity),
     fontSize: fontSize ?? parent.fontSize,
     dpi: parent.dpi,
