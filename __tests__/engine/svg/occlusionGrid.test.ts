@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   calculateBounds,
+  expandBounds,
   getBoundsRing,
 } from '../../../src/engine/geometry/bounds';
 import {
@@ -14,11 +15,14 @@ import { createOcclusionGrid } from '../../../src/engine/svg/occlusionGrid';
 const EXTENT = { minX: 0, minY: 0, maxX: 100, maxY: 100 };
 const createCircle = radius => createEllipseRing(50, 50, radius, radius);
 
-/** Returns whether each area is visible. `areas` are front to back. */
-function addAreas(areas) {
+/** `areas` are front to back. */
+function listVisibleBounds(areas) {
   const grid = createOcclusionGrid(EXTENT);
   return areas.map(rings => grid.addArea(rings, calculateBounds(rings)));
 }
+
+/** Returns whether each area is visible. */
+const addAreas = areas => listVisibleBounds(areas).map(Boolean);
 
 it('culls an area under a larger one', () => {
   expect(addAreas([[createCircle(40)], [createCircle(35)]])).toEqual([
@@ -39,6 +43,14 @@ it('keeps an area that touches the far corner of the extent', () => {
   expect(addAreas([[createCircle(50)], [corner]])).toEqual([true, true]);
 });
 
+it('narrows a partly covered area to the side that shows', () => {
+  const cover = getBoundsRing({ ...EXTENT, maxX: 70 });
+
+  const [, bounds] = listVisibleBounds([[cover], [createCircle(30)]]);
+
+  expect(bounds.minX).toBeGreaterThan(65);
+});
+
 it('culls only what earlier areas cover, whatever their edges cross', () => {
   const vertex = fc.tuple(fc.nat(40), fc.nat(40));
   const area = fc
@@ -51,13 +63,16 @@ it('culls only what earlier areas cover, whatever their edges cross', () => {
   fc.assert(
     fc.property(fc.array(area, { maxLength: 30, size: 'max' }), polygons => {
       const areas = [[cover], ...polygons];
-      const visibilities = addAreas(areas);
+      const visibleBounds = listVisibleBounds(areas);
 
       const orientedAreas = areas.map(rings => unionRings(rings));
       const uncoveredRings = areas.flatMap((rings, index) =>
-        visibilities[index]
-          ? []
-          : subtractRings(rings, orientedAreas.slice(0, index).flat()),
+        subtractRings(rings, [
+          ...orientedAreas.slice(0, index).flat(),
+          ...(visibleBounds[index]
+            ? [getBoundsRing(expandBounds(visibleBounds[index], 0.001))]
+            : []),
+        ]),
       );
       expect(uncoveredRings).toEqual([]);
     }),

@@ -85,3 +85,24 @@ export function calculateOverlap(first: Bounds, second: Bounds): Bounds | null {
 export function getLongerSide(bounds: Bounds): number {
   return Math.max(getBoundsWidth(bounds), getBoundsHeight(bounds));
 }
+
+/** Visits each pair of `items` whose bounds are at most `margin` apart, by a sweep along Y. */
+export function forEachOverlappingPair<T extends { bounds: Bounds }>(
+  items: T[],
+  margin: number,
+  visitPair: (first: T, second: T) => void,
+): void {
+  const sorted = [...items].sort((a, b) => a.bounds.minY - b.bounds.minY);
+  sorted.forEach((item, index) => {
+    const { minX, maxX, maxY } = expandBounds(item.bounds, margin);
+    for (let otherIndex = index + 1; otherIndex < sorted.length; otherIndex++) {
+      const { bounds } = sorted[otherIndex];
+      if (bounds.minY > maxY) {
+        break;
+      }
+      if (bounds.minX <= maxX && bounds.maxX >= minX) {
+        visitPair(item, sorted[otherIndex]);
+      }
+    }
+  });
+}

@@ -30,6 +30,11 @@ const JOIN_TYPES = {
 };
 const OFFSET_MITER_LIMIT = 10;
 
+/** Returns the nearest coordinate that Clipper leaves unchanged. */
+export function roundCoordinate(coordinate: number): number {
+  return Math.round(coordinate * UNITS_PER_MM) / UNITS_PER_MM;
+}
+
 function toClipperPath(coordinates: Coordinates): Path64 {
   const path: Path64 = [];
   for (let index = 0; index < coordinates.length; index += 2) {

@@ -59,24 +59,6 @@ export function containsPoint(rings: Coordinates[], point: Point): boolean {
   );
 }
 
-/** True when `ring` sweeps once round `center` and never turns back, so that it cannot cross itself. */
-export function isStarShaped(ring: Coordinates, center: Point): boolean {
-  const direction = calculateWindingNumber(ring, center);
-  let previousX = ring[ring.length - 2] - center.x;
-  let previousY = ring[ring.length - 1] - center.y;
-  for (let index = 0; index < ring.length; index += 2) {
-    const x = ring[index] - center.x;
-    const y = ring[index + 1] - center.y;
-    const isRepeated = x === previousX && y === previousY;
-    if (!isRepeated && direction * (previousX * y - previousY * x) <= 0) {
-      return false;
-    }
-    previousX = x;
-    previousY = y;
-  }
-  return Math.abs(direction) === 1;
-}
-
 export function reverseCoordinates(coordinates: Coordinates): Coordinates {
   const reversed: Coordinates = [];
   for (let index = coordinates.length - 2; index >= 0; index -= 2) {

@@ -8,17 +8,18 @@ import {
 import {
   clipPolylines,
   intersectRings,
+  roundCoordinate,
   subtractRings,
   unionRings,
   type FillRuleName,
 } from '../geometry/clipper';
 import { coversBounds, cropRings } from '../geometry/cropRings';
 import {
-  countVertices,
-  isStarShaped,
-  listCoordinates,
-  orientRings,
-} from '../geometry/polygon';
+  resolveNestedRings,
+  type Operands,
+  type Windings,
+} from '../geometry/nestedRings';
+import { countVertices, listCoordinates } from '../geometry/polygon';
 import type { Bounds, Coordinates, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import { MAX_CLIPPED_VERTEX_COUNT } from './limits';
@@ -41,15 +42,57 @@ export interface AreaClipper {
   ): Polyline[];
 }
 
-const MAX_TILE_VERTEX_COUNT = 2000;
+interface Operation {
+  combineRings(subject: Rings, clip: Rings): Rings;
+  isFilled(windings: Windings): boolean;
+}
+
+const OPERATIONS = {
+  nonzero: {
+    combineRings: subject => unionRings(subject, 'nonzero'),
+    isFilled: ({ subject }) => subject !== 0,
+  },
+  evenodd: {
+    combineRings: subject => unionRings(subject, 'evenodd'),
+    isFilled: ({ subject }) => subject % 2 !== 0,
+  },
+  intersect: {
+    combineRings: intersectRings,
+    isFilled: ({ subject, clip }) => subject !== 0 && clip !== 0,
+  },
+  subtract: {
+    combineRings: subtractRings,
+    isFilled: ({ subject, clip }) => subject !== 0 && clip === 0,
+  },
+} satisfies Record<string, Operation>;
+
+interface Tile extends Operands {
+  /** The bisections that led to it. */
+  depth: number;
+}
+
+interface TileLimits {
+  maxVertexCount: number;
+  /** A tile taller than this multiple of its width is split across, any other lengthways. */
+  maxAspectRatio: number;
+}
+
+/** Large and square, since every ring that a tile's edge cuts must go to Clipper. */
+const NESTING_TILE: TileLimits = { maxVertexCount: 8000, maxAspectRatio: 1 };
+/** Narrow, since Clipper sweeps along Y and visits all edges of a row at each vertex. */
+const CLIPPER_TILE: TileLimits = { maxVertexCount: 2000, maxAspectRatio: 8 };
 /** Many coincident edges never separate, however small the tile. */
 const MAX_TILE_DEPTH = 12;
-/** Cropping a vertex costs about this fraction of clipping it. */
+/** Cropping a vertex, and testing it for contact, cost about these fractions of clipping it. */
 const CROP_COST_RATIO = 0.05;
+const NESTING_COST_RATIO = 0.2;
 
-function bisectBounds(bounds: Bounds): Bounds[] {
-  const { x, y } = getBoundsCenter(bounds);
-  return getBoundsWidth(bounds) > getBoundsHeight(bounds)
+/** The halves meet exactly, even when Clipper rounds the rings of only one. */
+function bisectBounds(bounds: Bounds, maxAspectRatio: number): Bounds[] {
+  const center = getBoundsCenter(bounds);
+  const x = roundCoordinate(center.x);
+  const y = roundCoordinate(center.y);
+  return maxAspectRatio * getBoundsWidth(bounds) > getBoundsHeight(bounds)
     ? [
         { ...bounds, maxX: x },
         { ...bounds, minX: x },
@@ -70,11 +113,10 @@ export function createAreaClipper(slicer: TimeSlicer): AreaClipper {
     }
   }
 
-  async function combineInTiles(
-    combine: (subject: Rings, clip: Rings) => Rings,
-    subject: Rings,
-    wholeClip: Rings,
-    depth = 0,
+  async function mapTiles(
+    { subject, clip: wholeClip, depth }: Tile,
+    limits: TileLimits,
+    mapTile: (tile: Tile, vertexCount: number) => Promise<Rings> | Rings,
   ): Promise<Rings> {
     const bounds = calculateBounds(subject);
     if (!bounds) {
@@ -86,28 +128,52 @@ export function createAreaClipper(slicer: TimeSlicer): AreaClipper {
     countWork(CROP_COST_RATIO * countVertices(wholeClip));
     const clip = cropRings(wholeClip, bounds);
     const vertexCount = countVertices(subject) + countVertices(clip);
-    if (vertexCount <= MAX_TILE_VERTEX_COUNT || depth === MAX_TILE_DEPTH) {
+    if (vertexCount <= limits.maxVertexCount || depth === MAX_TILE_DEPTH) {
+      return mapTile({ subject, clip, depth }, vertexCount);
+    }
+    const results: Rings[] = [];
+    for (const half of bisectBounds(bounds, limits.maxAspectRatio)) {
+      const tile = {
+        subject: cropRings(subject, half),
+        clip,
+        depth: depth + 1,
+      };
+      results.push(await mapTiles(tile, limits, mapTile));
+    }
+    return results.flat();
+  }
+
+  function clipInTiles(operation: Operation, wholeTile: Tile): Promise<Rings> {
+    return mapTiles(wholeTile, CLIPPER_TILE, (tile, vertexCount) => {
       countWork(vertexCount);
-      return combine(subject, clip);
-    }
-    const tiles: Rings[] = [];
-    for (const half of bisectBounds(bounds)) {
-      const halfSubject = cropRings(subject, half);
-      tiles.push(await combineInTiles(combine, halfSubject, clip, depth + 1));
-    }
-    return tiles.flat();
+      return operation.combineRings(tile.subject, tile.clip);
+    });
+  }
+
+  /** Most rings of real artwork touch no other, and their nesting alone decides their result. */
+  function combine(operation: Operation, subject: Rings, clip: Rings) {
+    const wholeTile = { subject, clip, depth: 0 };
+    return mapTiles(wholeTile, NESTING_TILE, async (tile, vertexCount) => {
+      if (vertexCount > NESTING_TILE.maxVertexCount) {
+        return clipInTiles(operation, tile);
+      }
+      countWork(NESTING_COST_RATIO * vertexCount);
+      const { resolved, remaining } = resolveNestedRings(
+        tile,
+        operation.isFilled,
+      );
+      const clipped = await clipInTiles(operation, {
+        ...remaining,
+        depth: tile.depth,
+      });
+      return clipped.concat(resolved);
+    });
   }
 
   return {
-    async normalize(rings, fillRule) {
-      const bounds = rings.length === 1 && calculateBounds(rings);
-      // Circles, rectangles and most small shapes need only their direction, under either rule.
-      return bounds && isStarShaped(rings[0], getBoundsCenter(bounds))
-        ? orientRings([...rings])
-        : combineInTiles(subject => unionRings(subject, fillRule), rings, []);
-    },
-    intersect: (subject, clip) => combineInTiles(intersectRings, subject, clip),
-    subtract: (subject, clip) => combineInTiles(subtractRings, subject, clip),
+    normalize: (rings, fillRule) => combine(OPERATIONS[fillRule], rings, []),
+    intersect: (subject, clip) => combine(OPERATIONS.intersect, subject, clip),
+    subtract: (subject, clip) => combine(OPERATIONS.subtract, subject, clip),
     coversBounds(rings, bounds) {
       countWork(CROP_COST_RATIO * countVertices(rings));
       return coversBounds(rings, bounds);

@@ -1,38 +1,36 @@
 import { getLongerSide, intersectsBounds } from '../geometry/bounds';
 import { createBoundsGrid } from '../geometry/boundsGrid';
 import { cropRings } from '../geometry/cropRings';
-import { countVertices } from '../geometry/polygon';
 import type { Bounds, Coordinates } from '../geometry/types';
 import type { AreaClipper } from './areaClipper';
-import type { SvgPaint } from './types';
+import type { Area } from './types';
 
 /** The area that hides earlier paints. Add its paints front to back. */
 export interface KnockOuts {
-  add(paint: SvgPaint): void;
+  add(area: Area): void;
+  /** False when nothing is hidden in `bounds`. It is far cheaper than `listRings`. */
+  intersectsBounds(bounds: Bounds): boolean;
   /** Returns rings that are exact inside `bounds`; none when nothing is hidden there. */
   listRings(bounds: Bounds): Promise<Coordinates[]>;
 }
 
 /**
- * Holds the knock-outs' part of one cell. Overlapping parts are united from time to time, so that a
- * deep stack of them costs a later paint no more than its visible edge does.
+ * Knock-outs that are needed together again and again are replaced by their union inside the cell,
+ * so that a deep stack of them costs a later paint no more than its visible edge does.
  */
 interface Cell {
-  /** All that touch the cell, added or not. */
-  paints: SvgPaint[];
-  /** Added, but not yet needed by a paint under them. */
-  pendingPaints: SvgPaint[];
-  rings: Coordinates[];
-  /** Handed out since the last union. A union pays once this exceeds the vertices that it reads. */
-  listedVertexCount: number;
-  hasOverlaps: boolean;
+  knockOuts: Area[];
+  /** Summed over the queries since the last union: the knock-outs needed beyond the first. */
+  overlapCount: number;
 }
 
 const MAX_SIDE_CELL_COUNT = 64;
+/** A union pays once `overlapCount` is this multiple of the cell's knock-outs. */
+const UNION_OVERLAP_RATIO = 1.5;
 
 /** `paints` are all those that may be added; their mean size sets the size of a cell. */
 export function createKnockOuts(
-  paints: SvgPaint[],
+  paints: Area[],
   extent: Bounds,
   clipper: AreaClipper,
 ): KnockOuts {
@@ -45,86 +43,61 @@ export function createKnockOuts(
     Math.sqrt(paints.length),
     (getLongerSide(extent) * paints.length) / sideSum,
   );
-  const grid = createBoundsGrid(extent, Math.ceil(sideCellCount) || 1);
-  const cells = new Map<number, Cell>();
-  const orientedRings = new Map<SvgPaint, Coordinates[]>();
-  for (const paint of paints) {
-    for (const cellIndex of grid.listCells(paint.bounds)) {
-      const cell = cells.get(cellIndex) ?? {
-        paints: [],
-        pendingPaints: [],
-        rings: [],
-        listedVertexCount: 0,
-        hasOverlaps: false,
-      };
-      cell.paints.push(paint);
-      cells.set(cellIndex, cell);
+  const grid = createBoundsGrid(extent, Math.floor(sideCellCount) || 1);
+  const cells = Array.from(
+    { length: grid.cellCount },
+    (): Cell => ({ knockOuts: [], overlapCount: 0 }),
+  );
+
+  /** Rings of opposite direction would cancel where two knock-outs overlap. */
+  async function joinRings(knockOuts: Area[]): Promise<Coordinates[]> {
+    for (const knockOut of knockOuts) {
+      if (knockOuts.length > 1 && !knockOut.isOriented) {
+        knockOut.rings = await clipper.normalize(knockOut.rings, 'nonzero');
+        knockOut.isOriented = true;
+      }
     }
+    return knockOuts.flatMap(({ rings }) => rings);
   }
 
-  function hasNeighbor(paint: SvgPaint): boolean {
-    return grid
-      .listCells(paint.bounds)
-      .some(cellIndex =>
-        cells
-          .get(cellIndex)
-          ?.paints.some(
-            other =>
-              other !== paint && intersectsBounds(other.bounds, paint.bounds),
-          ),
-      );
-  }
-
-  /** Rings of opposite direction would cancel where they overlap. An isolated paint needs no Clipper. */
-  async function getOrientedRings(paint: SvgPaint): Promise<Coordinates[]> {
-    const rings =
-      orientedRings.get(paint) ??
-      (paint.isOriented || !hasNeighbor(paint)
-        ? paint.rings
-        : await clipper.normalize(paint.rings, 'nonzero'));
-    orientedRings.set(paint, rings);
-    return rings;
-  }
-
-  async function listCellRings(cell: Cell, cellIndex: number, bounds: Bounds) {
-    const isNeeded = (paint: SvgPaint) =>
-      intersectsBounds(paint.bounds, bounds);
-    for (const paint of cell.pendingPaints.filter(isNeeded)) {
-      const rings = await getOrientedRings(paint);
-      cell.hasOverlaps ||= cell.rings.length > 0;
-      cell.rings = cell.rings.concat(
-        cropRings(rings, grid.getCellBounds(cellIndex)),
-      );
-    }
-    cell.pendingPaints = cell.pendingPaints.filter(paint => !isNeeded(paint));
-    if (
-      cell.hasOverlaps &&
-      cell.listedVertexCount > countVertices(cell.rings)
-    ) {
-      cell.rings = await clipper.normalize(cell.rings, 'nonzero');
-      cell.listedVertexCount = 0;
-      cell.hasOverlaps = false;
-    }
-    const rings = cropRings(cell.rings, bounds);
-    cell.listedVertexCount += countVertices(rings);
-    return rings;
+  async function uniteCell(cell: Cell, bounds: Bounds): Promise<void> {
+    const parts = cropRings(await joinRings(cell.knockOuts), bounds);
+    const rings = await clipper.normalize(parts, 'nonzero');
+    cell.knockOuts = [{ rings, bounds, isOriented: true }];
+    cell.overlapCount = 0;
   }
 
   return {
-    add(paint) {
-      for (const cellIndex of grid.listCells(paint.bounds)) {
-        cells.get(cellIndex)?.pendingPaints.push(paint);
+    add({ rings, bounds, isOriented }) {
+      // A copy, since `joinRings` replaces its rings.
+      const knockOut = { rings, bounds, isOriented };
+      for (const cellIndex of grid.listCells(bounds)) {
+        cells[cellIndex].knockOuts.push(knockOut);
       }
     },
+    intersectsBounds: bounds =>
+      paints.length > 0 &&
+      grid
+        .listCells(bounds)
+        .some(cellIndex =>
+          cells[cellIndex].knockOuts.some(knockOut =>
+            intersectsBounds(knockOut.bounds, bounds),
+          ),
+        ),
     async listRings(bounds) {
-      const ringsByCell: Coordinates[][] = [];
+      const needed = new Set<Area>();
       for (const cellIndex of grid.listCells(bounds)) {
-        const cell = cells.get(cellIndex);
-        if (cell) {
-          ringsByCell.push(await listCellRings(cell, cellIndex, bounds));
+        const cell = cells[cellIndex];
+        if (cell.overlapCount > UNION_OVERLAP_RATIO * cell.knockOuts.length) {
+          await uniteCell(cell, grid.getCellBounds(cellIndex));
         }
+        const knockOuts = cell.knockOuts.filter(knockOut =>
+          intersectsBounds(knockOut.bounds, bounds),
+        );
+        cell.overlapCount += Math.max(0, knockOuts.length - 1);
+        knockOuts.forEach(knockOut => needed.add(knockOut));
       }
-      return ringsByCell.flat();
+      return cropRings(await joinRings([...needed]), bounds);
     },
   };
 }

@@ -10,7 +10,7 @@ export const MAX_EXPANDED_LENGTH = 2 * MAX_SVG_BYTE_COUNT;
 /** Vertices of the flattened drawing. */
 export const MAX_VERTEX_COUNT = 3_000_000;
 /** Vertices passed to polygon operations in one import, or in one change of operations. */
-export const MAX_CLIPPED_VERTEX_COUNT = 6_000_000;
+export const MAX_CLIPPED_VERTEX_COUNT = 8_000_000;
 export const MAX_SELECTOR_TEST_COUNT = 2_000_000;
 export const MAX_BITMAP_COUNT = 12;
 /** Beyond this, similar colours are merged. */

@@ -1,11 +1,14 @@
-import { getLongerSide } from '../geometry/bounds';
+import { calculateOverlap, getLongerSide } from '../geometry/bounds';
 import type { Bounds, Coordinates } from '../geometry/types';
 
 /** Records the grid cells that opaque areas cover wholly. Add the areas front to back. */
 export interface OcclusionGrid {
-  /** Returns false when earlier areas cover all of `rings`, which then cannot change the picture. */
-  addArea(rings: Coordinates[], bounds: Bounds): boolean;
+  /** Returns bounds outside which earlier areas cover `rings`; null when they cover all of it. */
+  addArea(rings: Coordinates[], bounds: Bounds): Bounds | null;
 }
+
+/** Columns and rows, both ends included. */
+type CellRange = Bounds;
 
 const SIDE_CELL_COUNT = 128;
 /** An area that spans fewer cells has too few inside it to repay the pass over its vertices. */
@@ -47,31 +50,66 @@ export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
     }
   }
 
+  function isRangeCovered({ minX, minY, maxX, maxY }: CellRange): boolean {
+    for (let row = minY; row <= maxY; row++) {
+      const rowStart = row * SIDE_CELL_COUNT;
+      if (
+        isCovered.subarray(rowStart + minX, rowStart + maxX + 1).includes(0)
+      ) {
+        return false;
+      }
+    }
+    return true;
+  }
+
+  /** Covers the interior of the traced rings, and returns the cells in which they are visible. */
+  function fillRange(range: CellRange): CellRange {
+    let minX = Infinity;
+    let minY = Infinity;
+    let maxX = -Infinity;
+    let maxY = -Infinity;
+    for (let row = range.minY; row <= range.maxY; row++) {
+      let windingNumber = 0;
+      for (let column = range.minX; column <= range.maxX; column++) {
+        const cell = row * SIDE_CELL_COUNT + column;
+        windingNumber += windingSteps[cell];
+        if (!isCovered[cell] && (windingNumber || hasEdge[cell])) {
+          isCovered[cell] = windingNumber && !hasEdge[cell] ? 1 : 0;
+          minX = column < minX ? column : minX;
+          maxX = column > maxX ? column : maxX;
+          minY = row < minY ? row : minY;
+          maxY = row;
+        }
+        windingSteps[cell] = 0;
+        hasEdge[cell] = 0;
+      }
+    }
+    return { minX, minY, maxX, maxY };
+  }
+
   return {
     addArea(rings, bounds) {
-      const firstColumn = toColumn(bounds.minX);
-      const columnCount = toColumn(bounds.maxX) - firstColumn + 1;
-      const isTraced =
-        getLongerSide(bounds) * cellsPerUnit >= MIN_SPAN_CELL_COUNT;
-      if (isTraced) {
-        rings.forEach(traceRing);
+      const range = {
+        minX: toColumn(bounds.minX),
+        minY: toRow(bounds.minY),
+        maxX: toColumn(bounds.maxX),
+        maxY: toRow(bounds.maxY),
+      };
+      if (isRangeCovered(range)) {
+        return null;
       }
-      let isVisible = false;
-      for (let row = toRow(bounds.minY); row <= toRow(bounds.maxY); row++) {
-        const firstCell = row * SIDE_CELL_COUNT + firstColumn;
-        let windingNumber = 0;
-        for (let cell = firstCell; cell < firstCell + columnCount; cell++) {
-          windingNumber += windingSteps[cell];
-          if (!isCovered[cell]) {
-            const isInterior = windingNumber !== 0 && !hasEdge[cell];
-            isVisible ||= isInterior || hasEdge[cell] === 1 || !isTraced;
-            isCovered[cell] = isInterior ? 1 : 0;
-          }
-          windingSteps[cell] = 0;
-          hasEdge[cell] = 0;
-        }
+      if (getLongerSide(bounds) * cellsPerUnit < MIN_SPAN_CELL_COUNT) {
+        return bounds;
       }
-      return isVisible;
+      rings.forEach(traceRing);
+      const visible = fillRange(range);
+      // A margin of one cell keeps rounding from cropping a visible edge.
+      return calculateOverlap(bounds, {
+        minX: extent.minX + (visible.minX - 1) / cellsPerUnit,
+        minY: extent.minY + (visible.minY - 1) / cellsPerUnit,
+        maxX: extent.minX + (visible.maxX + 2) / cellsPerUnit,
+        maxY: extent.minY + (visible.maxY + 2) / cellsPerUnit,
+      });
     },
   };
 }

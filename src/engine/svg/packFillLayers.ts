@@ -2,9 +2,7 @@ import type { FillLayer } from '../artwork/types';
 import { createBoundsGrid } from '../geometry/boundsGrid';
 import type { Bounds } from '../geometry/types';
 import type { TimeSlicer } from '../task';
-import type { SvgPaint } from './types';
-
-export type Area = Pick<SvgPaint, 'rings' | 'bounds' | 'isOriented'>;
+import type { Area } from './types';
 
 const GRID_SIDE_CELL_COUNT = 64;
 /** One bit of a cell's mask for each. */

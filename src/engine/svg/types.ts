@@ -13,18 +13,21 @@ export interface SvgColor {
   proposedOperation: ColorOperation;
 }
 
-/** The fill or the stroke of one element, flattened and clipped. */
-export interface SvgPaint {
+export interface Area {
+  /** Under the non-zero rule. */
+  rings: Coordinates[];
+  /** True when no winding number of `rings` is negative, so that they can join other such rings. */
+  isOriented: boolean;
+  bounds: Bounds;
+}
+
+/** The fill or the stroke of one element, flattened and clipped. A hairline has no rings. */
+export interface SvgPaint extends Area {
   /** Shared by the fill and the stroke of an element. */
   shapeIndex: number;
   hex: string;
   /** A translucent paint does not hide what lies under it. */
   isOpaque: boolean;
-  /** The painted area, under the non-zero rule. Empty for a hairline. */
-  rings: Coordinates[];
-  /** True when no winding number of `rings` is negative, so that they can join other such rings. */
-  isOriented: boolean;
-  bounds: Bounds;
   stroke?: { centerLines: Polyline[]; width: number; isHairline: boolean };
 }
 
