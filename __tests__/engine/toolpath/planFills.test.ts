@@ -99,6 +99,14 @@ describe('thin features', () => {
     expect(measureLength(marks)).toBeCloseTo(10 * 0.1, 3);
   });
 
+  it('does not widen a sliver that abuts a larger area', async () => {
+    const rings = [SQUARE, createRectangle(30, 20, 0.02, 10)];
+
+    const marks = await listFillMarks(...rings.map(reverseCoordinates));
+
+    expect(measureBounds(marks).maxX).toBeCloseTo(30.02, 3);
+  });
+
   it('burns a dot that is smaller than the line interval', async () => {
     const dot = createEllipseRing(20, 20, 0.03, 0.03, 0.001);
 

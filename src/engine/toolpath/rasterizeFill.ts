@@ -101,20 +101,25 @@ function appendVisibleSpan(spans: Spans, start: number, end: number): void {
   appendSpan(spans, snapX(start - padding), snapX(end + padding));
 }
 
-/** Applies the non-zero winding rule to one row. */
+/** Applies the non-zero winding rule to one row. Abutting areas make one span, so a seam widens nothing. */
 function resolveCrossings(crossings: number[]): Spans {
   const spans: Spans = [];
   let winding = 0;
-  let start = 0;
   crossings.sort((a, b) => a - b);
+  let start = crossings[0] >> 1;
   for (let index = 0; index < crossings.length; index++) {
-    const x = crossings[index] >> 1;
-    if (winding === 0) {
-      start = x;
-    }
     winding += crossings[index] & 1 ? 1 : -1;
-    if (winding === 0 && x - start >= MIN_THICKNESS_UM) {
-      appendVisibleSpan(spans, start, x);
+    if (winding !== 0) {
+      continue;
+    }
+    const x = crossings[index] >> 1;
+    const nextX =
+      index + 1 < crossings.length ? crossings[index + 1] >> 1 : Infinity;
+    if (nextX - x >= MIN_THICKNESS_UM) {
+      if (x - start >= MIN_THICKNESS_UM) {
+        appendVisibleSpan(spans, start, x);
+      }
+      start = nextX;
     }
   }
   return spans;
