@@ -15,10 +15,13 @@ import { createOcclusionGrid } from '../../../src/engine/svg/occlusionGrid';
 const EXTENT = { minX: 0, minY: 0, maxX: 100, maxY: 100 };
 const createCircle = radius => createEllipseRing(50, 50, radius, radius);
 
-/** `areas` are front to back. */
-function listVisibleBounds(areas) {
-  const grid = createOcclusionGrid(EXTENT);
-  return areas.map(rings => grid.addArea(rings, calculateBounds(rings)));
+/** The areas are front to back. */
+function listVisibleBounds(ringsByArea) {
+  const areas = ringsByArea.map(rings => ({
+    rings,
+    bounds: calculateBounds(rings),
+  }));
+  return areas.map(createOcclusionGrid(areas, EXTENT).addArea);
 }
 
 /** Returns whether each area is visible. */

@@ -1,7 +1,8 @@
 import type { VectorLayer } from '../artwork/types';
 import { createTimeSlicer, type TaskOptions } from '../task';
 import { createAreaClipper } from './areaClipper';
-import { listEngravedAreas, type Composition } from './engravedAreas';
+import type { Composition } from './composition';
+import { listEngravedAreas } from './engravedAreas';
 import { createLineLayers } from './followedLines';
 import { packFillLayers } from './packFillLayers';
 import { getColorKey } from './palette';

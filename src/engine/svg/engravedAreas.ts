@@ -1,21 +1,10 @@
 import { expandBounds } from '../geometry/bounds';
 import { cropRings } from '../geometry/cropRings';
 import { createRoundStyle, strokePolylines } from '../geometry/stroke';
-import type { Bounds } from '../geometry/types';
-import type { TimeSlicer } from '../task';
-import type { AreaClipper } from './areaClipper';
+import type { Composition } from './composition';
 import { createKnockOuts } from './knockOuts';
 import { createOcclusionGrid } from './occlusionGrid';
-import type { Area, ColorOperation, SvgPaint } from './types';
-
-export interface Composition {
-  paints: SvgPaint[];
-  extent: Bounds;
-  mmPerUnit: number;
-  getOperation(paint: SvgPaint): ColorOperation;
-  clipper: AreaClipper;
-  slicer: TimeSlicer;
-}
+import type { Area, SvgPaint } from './types';
 
 /** An engraved hairline is widened to this, so that it cannot fall between two raster rows. */
 const MIN_LINE_WIDTH_MM = 0.15;
@@ -33,59 +22,57 @@ function toArea(paint: SvgPaint, mmPerUnit: number): Area {
 }
 
 /** Shows the picture as it is painted: any later area that is not engraved knocks the engraving out. */
-export async function listEngravedAreas({
-  paints,
-  extent,
-  mmPerUnit,
-  getOperation,
-  clipper,
-  slicer,
-}: Composition): Promise<Area[]> {
+export async function listEngravedAreas(
+  composition: Composition,
+): Promise<Area[]> {
+  const { extent, mmPerUnit, getOperation, clipper, slicer } = composition;
+  const isEngraved = (paint: SvgPaint) => getOperation(paint) === 'engrave';
+  // What lies under all engraving, such as a white page, hides none of it.
+  const firstIndex = composition.paints.findIndex(isEngraved);
+  const paints = firstIndex < 0 ? [] : composition.paints.slice(firstIndex);
   const isKnockOut = (paint: SvgPaint) =>
     paint.isOpaque &&
     (paint.stroke
       ? getOperation(paint) === 'ignore' && !paint.stroke.isHairline
-      : getOperation(paint) !== 'engrave');
+      : !isEngraved(paint));
   const knockOutPaints = paints.filter(isKnockOut);
-  const knockOuts = createKnockOuts(knockOutPaints, extent, clipper);
-  const occlusionGrid = createOcclusionGrid(extent);
+  const knockOuts = createKnockOuts(knockOutPaints, composition);
+  const occlusionGrid =
+    knockOutPaints.length > 0 && createOcclusionGrid(paints, extent);
 
-  /** In a stack of shapes most are occluded, and culling those spares their knock-outs. */
-  function findVisibleBounds({ rings, bounds }: Area, { stroke }: SvgPaint) {
-    return knockOutPaints.length === 0 || stroke?.isHairline
-      ? bounds
-      : occlusionGrid.addArea(rings, bounds);
+  /** In a stack of shapes most is occluded, and culling it spares Clipper. Call it front to back. */
+  function cropToVisible(paint: SvgPaint, area: Area): Area | null {
+    if (!occlusionGrid || paint.stroke?.isHairline) {
+      return area;
+    }
+    const { rings, isOriented } = area;
+    const bounds = occlusionGrid.addArea(area);
+    return bounds && { rings: cropRings(rings, bounds), bounds, isOriented };
   }
 
-  async function subtractKnockOuts(area: Area, bounds: Bounds): Promise<Area> {
-    const rings = await clipper.subtract(
-      cropRings(area.rings, bounds),
-      await knockOuts.listRings(bounds),
-    );
-    return { rings, bounds, isOriented: true };
+  async function subtractKnockOuts({ rings, bounds }: Area): Promise<Area> {
+    const hidden = await knockOuts.listRings(bounds);
+    return {
+      rings: await clipper.subtract(rings, hidden),
+      bounds,
+      isOriented: true,
+    };
   }
 
   const areas: Area[] = [];
   for (let index = paints.length - 1; index >= 0; index--) {
     const paint = paints[index];
-    if (getOperation(paint) === 'engrave') {
+    if (isEngraved(paint)) {
       const area = toArea(paint, mmPerUnit);
-      const bounds = findVisibleBounds(area, paint);
-      if (bounds) {
-        areas.push(
-          knockOuts.intersectsBounds(area.bounds)
-            ? await subtractKnockOuts(area, bounds)
-            : area,
-        );
+      const visible = cropToVisible(paint, area);
+      if (visible) {
+        const isKnockedOut = knockOuts.intersectsBounds(area.bounds);
+        areas.push(isKnockedOut ? await subtractKnockOuts(visible) : area);
       }
     } else if (isKnockOut(paint)) {
-      const bounds = findVisibleBounds(paint, paint);
-      if (bounds) {
-        knockOuts.add({
-          rings: paint.rings,
-          isOriented: paint.isOriented,
-          bounds,
-        });
+      const visible = cropToVisible(paint, paint);
+      if (visible) {
+        knockOuts.add(visible);
       }
     }
     if (slicer.isDue()) {

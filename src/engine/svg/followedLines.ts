@@ -4,7 +4,7 @@ import { offsetRings, unionRings } from '../geometry/clipper';
 import { toClosedPolylines } from '../geometry/polygon';
 import type { Coordinates, Polyline } from '../geometry/types';
 import { EDGE_MARGIN } from './clipRegion';
-import type { Composition } from './engravedAreas';
+import type { Composition } from './composition';
 import { createKnockOuts } from './knockOuts';
 import { getColorKey } from './palette';
 import type { SvgPaint } from './types';
@@ -24,17 +24,17 @@ function removeDuplicates(polylines: Polyline[]): Polyline[] {
   return [...new Map(polylines.map(line => [getKey(line), line])).values()];
 }
 
-/** A score or a cut follows the centre of a stroke or the welded edge of a colour's fills. Only an ignored fill hides it. */
-export async function createLineLayers({
-  paints,
-  extent,
-  getOperation,
-  clipper,
-  slicer,
-}: Composition): Promise<LineLayer[]> {
+/**
+ * A score or a cut follows the centre of a stroke, or the welded edge of a colour's fills. Only an
+ * ignored fill hides it.
+ */
+export async function createLineLayers(
+  composition: Composition,
+): Promise<LineLayer[]> {
+  const { paints, getOperation, clipper, slicer } = composition;
   const isKnockOut = (paint: SvgPaint) =>
     paint.isOpaque && !paint.stroke && getOperation(paint) === 'ignore';
-  const knockOuts = createKnockOuts(paints.filter(isKnockOut), extent, clipper);
+  const knockOuts = createKnockOuts(paints.filter(isKnockOut), composition);
   const lines: Record<LineOperation, Polyline[][]> = { score: [], cut: [] };
   const fillsByColor = new Map<string, OutlinedFills>();
 

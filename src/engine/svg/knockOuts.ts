@@ -2,7 +2,7 @@ import { getLongerSide, intersectsBounds } from '../geometry/bounds';
 import { createBoundsGrid } from '../geometry/boundsGrid';
 import { cropRings } from '../geometry/cropRings';
 import type { Bounds, Coordinates } from '../geometry/types';
-import type { AreaClipper } from './areaClipper';
+import type { Composition } from './composition';
 import type { Area } from './types';
 
 /** The area that hides earlier paints. Add its paints front to back. */
@@ -31,8 +31,7 @@ const UNION_OVERLAP_RATIO = 1.5;
 /** `paints` are all those that may be added; their mean size sets the size of a cell. */
 export function createKnockOuts(
   paints: Area[],
-  extent: Bounds,
-  clipper: AreaClipper,
+  { extent, clipper, slicer }: Composition,
 ): KnockOuts {
   const sideSum = paints.reduce(
     (sum, { bounds }) => sum + getLongerSide(bounds),
@@ -49,12 +48,28 @@ export function createKnockOuts(
     (): Cell => ({ knockOuts: [], overlapCount: 0 }),
   );
 
+  function intersectsKnockOut(bounds: Bounds, excluded?: Area): boolean {
+    return grid
+      .listCells(bounds)
+      .some(cellIndex =>
+        cells[cellIndex].knockOuts.some(
+          other => other !== excluded && intersectsBounds(other.bounds, bounds),
+        ),
+      );
+  }
+
   /** Rings of opposite direction would cancel where two knock-outs overlap. */
   async function joinRings(knockOuts: Area[]): Promise<Coordinates[]> {
-    for (const knockOut of knockOuts) {
-      if (knockOuts.length > 1 && !knockOut.isOriented) {
+    for (const knockOut of knockOuts.length > 1 ? knockOuts : []) {
+      if (
+        !knockOut.isOriented &&
+        intersectsKnockOut(knockOut.bounds, knockOut)
+      ) {
         knockOut.rings = await clipper.normalize(knockOut.rings, 'nonzero');
         knockOut.isOriented = true;
+      }
+      if (slicer.isDue()) {
+        await slicer.yieldToUi();
       }
     }
     return knockOuts.flatMap(({ rings }) => rings);
@@ -75,15 +90,7 @@ export function createKnockOuts(
         cells[cellIndex].knockOuts.push(knockOut);
       }
     },
-    intersectsBounds: bounds =>
-      paints.length > 0 &&
-      grid
-        .listCells(bounds)
-        .some(cellIndex =>
-          cells[cellIndex].knockOuts.some(knockOut =>
-            intersectsBounds(knockOut.bounds, bounds),
-          ),
-        ),
+    intersectsBounds: bounds => paints.length > 0 && intersectsKnockOut(bounds),
     async listRings(bounds) {
       const needed = new Set<Area>();
       for (const cellIndex of grid.listCells(bounds)) {

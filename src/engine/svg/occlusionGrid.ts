@@ -1,24 +1,58 @@
-import { calculateOverlap, getLongerSide } from '../geometry/bounds';
+import {
+  calculateOverlap,
+  getBoundsHeight,
+  getBoundsWidth,
+  getLongerSide,
+} from '../geometry/bounds';
+import { countVertices } from '../geometry/polygon';
 import type { Bounds, Coordinates } from '../geometry/types';
+import type { Area } from './types';
 
 /** Records the grid cells that opaque areas cover wholly. Add the areas front to back. */
 export interface OcclusionGrid {
-  /** Returns bounds outside which earlier areas cover `rings`; null when they cover all of it. */
-  addArea(rings: Coordinates[], bounds: Bounds): Bounds | null;
+  /** Returns bounds outside which earlier areas cover `area`; null when they cover all of it. */
+  addArea(area: Area): Bounds | null;
 }
 
 /** Columns and rows, both ends included. */
 type CellRange = Bounds;
 
-const SIDE_CELL_COUNT = 128;
+const MIN_SIDE_CELL_COUNT = 128;
+const MAX_SIDE_CELL_COUNT = 768;
+/** Where fewer bounds than this lie over an average point, too little is occluded to repay a fine grid. */
+const MIN_FINE_GRID_DEPTH = 2;
+/** Filling this many cells for each vertex keeps the grid's work in proportion to the file. */
+const CELLS_PER_VERTEX = 2;
 /** An area that spans fewer cells has too few inside it to repay the pass over its vertices. */
 const MIN_SPAN_CELL_COUNT = 6;
 
-/** `extent` must hold every area that is added. */
-export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
+function chooseSideCellCount(areas: Area[], extent: Bounds): number {
+  const boundsAreaSum = areas.reduce(
+    (sum, { bounds }) => sum + getBoundsWidth(bounds) * getBoundsHeight(bounds),
+    0,
+  );
+  const depth =
+    boundsAreaSum / (getBoundsWidth(extent) * getBoundsHeight(extent));
+  const vertexCount = countVertices(areas.flatMap(({ rings }) => rings));
+  const sideCellCount =
+    depth >= MIN_FINE_GRID_DEPTH
+      ? Math.round(Math.sqrt((CELLS_PER_VERTEX * vertexCount) / depth))
+      : 0;
+  return Math.max(
+    MIN_SIDE_CELL_COUNT,
+    Math.min(MAX_SIDE_CELL_COUNT, sideCellCount),
+  );
+}
+
+/** `areas` are all those that may be added, and `extent` must hold them. */
+export function createOcclusionGrid(
+  areas: Area[],
+  extent: Bounds,
+): OcclusionGrid {
+  const sideCellCount = chooseSideCellCount(areas, extent);
   // The spare cell keeps the far edge of `extent` inside the grid.
-  const cellsPerUnit = (SIDE_CELL_COUNT - 1) / (getLongerSide(extent) || 1);
-  const isCovered = new Uint8Array(SIDE_CELL_COUNT ** 2);
+  const cellsPerUnit = (sideCellCount - 1) / (getLongerSide(extent) || 1);
+  const isCovered = new Uint8Array(sideCellCount ** 2);
   const hasEdge = new Uint8Array(isCovered.length);
   /** The change of the winding number along each row's lower boundary. */
   const windingSteps = new Int32Array(isCovered.length);
@@ -29,7 +63,7 @@ export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
   function traceRing(ring: Coordinates): void {
     let fromColumn = toColumn(ring[ring.length - 2]);
     let fromRow = toRow(ring[ring.length - 1]);
-    hasEdge[fromRow * SIDE_CELL_COUNT + fromColumn] = 1;
+    hasEdge[fromRow * sideCellCount + fromColumn] = 1;
     for (let index = 0; index < ring.length; index += 2) {
       const column = toColumn(ring[index]);
       const row = toRow(ring[index + 1]);
@@ -41,7 +75,7 @@ export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
       const firstRow = Math.min(row, fromRow);
       const lastRow = Math.max(row, fromRow);
       for (let edgeRow = firstRow; edgeRow <= lastRow; edgeRow++) {
-        const cell = edgeRow * SIDE_CELL_COUNT + left;
+        const cell = edgeRow * sideCellCount + left;
         hasEdge.fill(1, cell, cell + width);
         windingSteps[cell] += edgeRow > firstRow ? Math.sign(row - fromRow) : 0;
       }
@@ -52,7 +86,7 @@ export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
 
   function isRangeCovered({ minX, minY, maxX, maxY }: CellRange): boolean {
     for (let row = minY; row <= maxY; row++) {
-      const rowStart = row * SIDE_CELL_COUNT;
+      const rowStart = row * sideCellCount;
       if (
         isCovered.subarray(rowStart + minX, rowStart + maxX + 1).includes(0)
       ) {
@@ -71,7 +105,7 @@ export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
     for (let row = range.minY; row <= range.maxY; row++) {
       let windingNumber = 0;
       for (let column = range.minX; column <= range.maxX; column++) {
-        const cell = row * SIDE_CELL_COUNT + column;
+        const cell = row * sideCellCount + column;
         windingNumber += windingSteps[cell];
         if (!isCovered[cell] && (windingNumber || hasEdge[cell])) {
           isCovered[cell] = windingNumber && !hasEdge[cell] ? 1 : 0;
@@ -88,7 +122,7 @@ export function createOcclusionGrid(extent: Bounds): OcclusionGrid {
   }
 
   return {
-    addArea(rings, bounds) {
+    addArea({ rings, bounds }) {
       const range = {
         minX: toColumn(bounds.minX),
         minY: toRow(bounds.minY),
