@@ -86,6 +86,17 @@ export function getLongerSide(bounds: Bounds): number {
   return Math.max(getBoundsWidth(bounds), getBoundsHeight(bounds));
 }
 
+/** Returns how many of the bounds of `items` lie over an average point of `extent`; 0 when it is flat. */
+export function calculateMeanDepth(
+  items: Array<{ bounds: Bounds }>,
+  extent: Bounds,
+): number {
+  const getArea = (bounds: Bounds) =>
+    getBoundsWidth(bounds) * getBoundsHeight(bounds);
+  const areaSum = items.reduce((sum, { bounds }) => sum + getArea(bounds), 0);
+  return areaSum / (getArea(extent) || Infinity);
+}
+
 /** Visits each pair of `items` whose bounds are at most `margin` apart, by a sweep along Y. */
 export function forEachOverlappingPair<T extends { bounds: Bounds }>(
   items: T[],

@@ -1,7 +1,6 @@
 import {
+  calculateMeanDepth,
   calculateOverlap,
-  getBoundsHeight,
-  getBoundsWidth,
   getLongerSide,
 } from '../geometry/bounds';
 import { countVertices } from '../geometry/polygon';
@@ -27,12 +26,7 @@ const CELLS_PER_VERTEX = 2;
 const MIN_SPAN_CELL_COUNT = 6;
 
 function chooseSideCellCount(areas: Area[], extent: Bounds): number {
-  const boundsAreaSum = areas.reduce(
-    (sum, { bounds }) => sum + getBoundsWidth(bounds) * getBoundsHeight(bounds),
-    0,
-  );
-  const depth =
-    boundsAreaSum / (getBoundsWidth(extent) * getBoundsHeight(extent));
+  const depth = calculateMeanDepth(areas, extent);
   const vertexCount = countVertices(areas.flatMap(({ rings }) => rings));
   const sideCellCount =
     depth >= MIN_FINE_GRID_DEPTH

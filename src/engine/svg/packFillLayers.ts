@@ -1,12 +1,24 @@
 import type { FillLayer } from '../artwork/types';
+import { calculateMeanDepth } from '../geometry/bounds';
 import { createBoundsGrid } from '../geometry/boundsGrid';
 import type { Bounds } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import type { Area } from './types';
 
-const GRID_SIDE_CELL_COUNT = 64;
+const MIN_SIDE_CELL_COUNT = 64;
+const MAX_SIDE_CELL_COUNT = 512;
 /** One bit of a cell's mask for each. */
 const LAYERS_PER_SET = 31;
+
+/** Makes a cell about the size of an average area, so that few separate areas share one. */
+function chooseSideCellCount(areas: Area[], extent: Bounds): number {
+  const depth = calculateMeanDepth(areas, extent);
+  const sideCellCount = depth && Math.round(Math.sqrt(areas.length / depth));
+  return Math.max(
+    MIN_SIDE_CELL_COUNT,
+    Math.min(MAX_SIDE_CELL_COUNT, sideCellCount),
+  );
+}
 
 /**
  * Puts `areas` in few layers without a union. Rings of opposite direction would cancel where they
@@ -17,7 +29,7 @@ export async function packFillLayers(
   extent: Bounds,
   slicer: TimeSlicer,
 ): Promise<FillLayer[]> {
-  const grid = createBoundsGrid(extent, GRID_SIDE_CELL_COUNT);
+  const grid = createBoundsGrid(extent, chooseSideCellCount(areas, extent));
   const usedLayerMasks = new Int32Array(grid.cellCount);
   const areasByLayer: Area[][] = [[]];
   let firstLayerIndex = areasByLayer.length;

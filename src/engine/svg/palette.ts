@@ -52,7 +52,8 @@ export function mergeSimilarColors(
 
 /** Returns the colours in order of first use. */
 export function listColors(paints: SvgPaint[]): SvgColor[] {
-  const paintsByKey = new Map(paints.map(paint => [getColorKey(paint), paint]));
+  const paintsByKey = new Map<string, SvgPaint>();
+  paints.forEach(paint => paintsByKey.set(getColorKey(paint), paint));
   return [...paintsByKey].map(([key, { hex, stroke }]) => {
     const isHairline = stroke?.isHairline ?? false;
     const burnOperation = isHairline ? 'cut' : 'engrave';

@@ -26,31 +26,62 @@ export function createPolylineSegments(
   return segments;
 }
 
-/** Starts at the top edge, or at the right edge for an ellipse, since dashes count from there. */
-function createRoundedSegments(
+/** Returns the curve of each corner, clockwise from the top right. */
+function createCornerSegments(
   [left, top, right, bottom]: number[],
   radiusX: number,
   radiusY: number,
-  startEdge: 'top' | 'right',
 ): PathSegments {
   const insetX = radiusX * (1 - QUARTER_CIRCLE_RATIO);
   const insetY = radiusY * (1 - QUARTER_CIRCLE_RATIO);
-  const topRight: PathSegments = [
-    ['L', right - radiusX, top],
-    ['C', right - insetX, top, right, top + insetY, right, top + radiusY],
-  ];
   // prettier-ignore
-  const otherCorners: PathSegments = [
-    ['L', right, bottom - radiusY],
+  return [
+    ['C', right - insetX, top, right, top + insetY, right, top + radiusY],
     ['C', right, bottom - insetY, right - insetX, bottom, right - radiusX, bottom],
-    ['L', left + radiusX, bottom],
     ['C', left + insetX, bottom, left, bottom - insetY, left, bottom - radiusY],
-    ['L', left, top + radiusY],
     ['C', left, top + insetY, left + insetX, top, left + radiusX, top],
   ];
-  return startEdge === 'top'
-    ? [['M', left + radiusX, top], ...topRight, ...otherCorners, ['Z']]
-    : [['M', right, top + radiusY], ...otherCorners, ...topRight, ['Z']];
+}
+
+/** Starts at the right, since dashes count from there. */
+function createEllipseSegments(
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY: number,
+): PathSegments {
+  const edges = [x - radiusX, y - radiusY, x + radiusX, y + radiusY];
+  const corners = createCornerSegments(edges, radiusX, radiusY);
+  return [
+    ['M', x + radiusX, y],
+    corners[1],
+    corners[2],
+    corners[3],
+    corners[0],
+    ['Z'],
+  ];
+}
+
+/** Starts at the top edge, since dashes count from there. */
+function createRoundedSegments(
+  edges: number[],
+  radiusX: number,
+  radiusY: number,
+): PathSegments {
+  const [left, top, right, bottom] = edges;
+  const corners = createCornerSegments(edges, radiusX, radiusY);
+  return [
+    ['M', left + radiusX, top],
+    ['L', right - radiusX, top],
+    corners[0],
+    ['L', right, bottom - radiusY],
+    corners[1],
+    ['L', left + radiusX, bottom],
+    corners[2],
+    ['L', left, top + radiusY],
+    corners[3],
+    ['Z'],
+  ];
 }
 
 export function createRectangleSegments(
@@ -81,9 +112,8 @@ export function createShapeSegments(
   const createEllipse = ([radiusX, radiusY]: number[]) => {
     const x = readLength('cx', 'x');
     const y = readLength('cy', 'y');
-    const edges = [x - radiusX, y - radiusY, x + radiusX, y + radiusY];
     return radiusX > 0 && radiusY > 0
-      ? createRoundedSegments(edges, radiusX, radiusY, 'right')
+      ? createEllipseSegments(x, y, radiusX, radiusY)
       : [];
   };
 
@@ -121,7 +151,6 @@ export function createShapeSegments(
             [x, y, x + width, y + height],
             Math.min(radiusX, width / 2),
             Math.min(radiusY, height / 2),
-            'top',
           )
         : createRectangleSegments(x, y, width, height);
     }
