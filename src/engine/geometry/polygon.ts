@@ -90,11 +90,13 @@ function isCollinear(coordinates: Coordinates): boolean {
   for (let index = 2; index < coordinates.length; index += 2) {
     const deltaX = coordinates[index] - originX;
     const deltaY = coordinates[index + 1] - originY;
-    if (directionX === 0 && directionY === 0) {
+    if (Math.abs(directionX * deltaY - directionY * deltaX) > 1e-10) {
+      return false;
+    }
+    // The farthest vertex so far sets the direction: a first edge may be only rounding error.
+    if (Math.hypot(deltaX, deltaY) > Math.hypot(directionX, directionY)) {
       directionX = deltaX;
       directionY = deltaY;
-    } else if (Math.abs(directionX * deltaY - directionY * deltaX) > 1e-10) {
-      return false;
     }
   }
   return true;
