@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   createSvg,
   measureEngravedArea,
+  measureLines,
   resolveSvg,
 } from '../../support/artwork';
 
@@ -70,4 +71,27 @@ it('sizes the object by what a white shape leaves of it', async () => {
   );
 
   expect(object.w_mm).toBeCloseTo(30);
+});
+
+it('cuts no seam where a shape refills its own knock-out', async () => {
+  const offset = fc.integer({ min: 0, max: 999 }).map(value => value / 100);
+  const measureCut = async content => {
+    const { layers } = await resolveSvg(createSvg(content), {
+      '#ff0000': 'cut',
+    });
+    return measureLines(layers);
+  };
+
+  await fc.assert(
+    fc.asyncProperty(offset, offset, async (x, y) => {
+      const plate = '<path fill="red" d="M10 10l60 3 2 57-59 4z"/>';
+      const createWedge = color =>
+        `<path fill="${color}" d="M${20 + x} ${30 + y}L90 20v40z"/>`;
+
+      expect(
+        await measureCut(plate + createWedge('#fff') + createWedge('red')),
+      ).toBeCloseTo(await measureCut(plate + createWedge('red')), 1);
+    }),
+    { seed: 3, numRuns: 30 },
+  );
 });

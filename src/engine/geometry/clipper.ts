@@ -6,6 +6,7 @@ import {
   inflatePaths,
   JoinType,
   ramerDouglasPeucker,
+  simplifyPaths,
   type Path64,
   type Paths64,
 } from 'clipper2-ts';
@@ -110,6 +111,16 @@ export function offsetRings(
     OFFSET_MITER_LIMIT,
     CURVE_TOLERANCE_MM * UNITS_PER_MM,
   ).map(fromClipperPath);
+}
+
+/** Removes the spikes and rings that are no wider than `widthMm`. */
+export function removeSpikes(
+  rings: Coordinates[],
+  widthMm: number,
+): Coordinates[] {
+  return simplifyPaths(rings.map(toClipperPath), widthMm * UNITS_PER_MM)
+    .filter(path => path.length > 2)
+    .map(fromClipperPath);
 }
 
 /** Returns the parts of `polylines` that lie on the given side of `clipRings`. */
