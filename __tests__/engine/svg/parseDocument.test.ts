@@ -73,6 +73,14 @@ it('does not split inside a DOCTYPE that declares markup', async () => {
   expect(elements).toHaveLength(2);
 });
 
+it('splits inside an element whose unquoted value holds a quote', async () => {
+  const { elementsById } = await parseMarkup(
+    createSvg(`<g id=it's>${PADDING}<rect/></g>`),
+  );
+
+  expect([...elementsById.values()][0].children).toHaveLength(1);
+});
+
 it.each([
   ['tags mismatched across chunks', createSvg(`<g>${PADDING}</a>`)],
   ['an end missing after a chunk', `<svg><g>${PADDING}</g>`],

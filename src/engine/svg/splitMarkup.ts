@@ -17,10 +17,10 @@ export const MIN_CHUNK_LENGTH = 2000;
 
 /**
  * Matches a comment, a CDATA section, a processing instruction, a DTD declaration or, with a capture
- * of its leading slash, a tag.
+ * of its leading slash, a tag. As in xmldom, a quote starts a value only after `=`.
  */
 const MARKUP_TOKEN =
-  /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)|<\?[^]*?(?:\?>|$)|<![A-Z](?:[^<>"']+|"[^"]*"|'[^']*')*|<(\/?)[^!?<>"'/][^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>/g;
+  /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)|<\?[^]*?(?:\?>|$)|<![A-Z](?:[^<>"']+|"[^"]*"|'[^']*')*|<(\/?)[^!?<>"'/][^<>=]*(?:=\s*(?:"[^"<]*"|'[^'<]*'|(?![\s"']))[^<>=]*)*>/g;
 
 function createEndTags(startTags: string[]): string {
   return startTags
@@ -43,13 +43,13 @@ export async function splitMarkup(
   let start = 0;
   let prefix = '';
   let reopenedCount = 0;
-  for (const { 0: tag, 1: slash, index } of markup.matchAll(MARKUP_TOKEN)) {
+  for (const { 0: token, 1: slash, index } of markup.matchAll(MARKUP_TOKEN)) {
     if (slash === '/') {
       openTags.pop();
     } else if (slash === '') {
       elementCount++;
-      if (!tag.slice(0, -1).trimEnd().endsWith('/')) {
-        openTags.push(tag);
+      if (!token.slice(0, -1).trimEnd().endsWith('/')) {
+        openTags.push(token);
       }
     }
     if (openTags.length > MAX_NESTING_DEPTH) {
@@ -59,7 +59,7 @@ export async function splitMarkup(
       throw new AppError('svgTooComplex', { elementCount });
     }
 
-    const end = index + tag.length;
+    const end = index + token.length;
     // A chunk also outgrows its prefix, so that repeating long start tags keeps the time linear.
     const isFull = end - start > Math.max(MIN_CHUNK_LENGTH, prefix.length);
     if (isFull && openTags.length > 0) {
