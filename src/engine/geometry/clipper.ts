@@ -11,6 +11,11 @@ import {
   type Paths64,
 } from 'clipper2-ts';
 import { CURVE_TOLERANCE_MM } from './curves';
+import {
+  calculateDistance,
+  calculateLength,
+  calculateSignedArea,
+} from './polygon';
 import type { Coordinates, Polyline } from './types';
 
 /*
@@ -113,14 +118,36 @@ export function offsetRings(
   ).map(fromClipperPath);
 }
 
-/** Removes the spikes and rings that are no wider than `widthMm`. */
+/** `simplifyPaths` keeps a spike that stands square on its base, unless the base is one point. */
+function mergeNearVertices(path: Path64, distance: number): Path64 {
+  const merged: Path64 = [];
+  for (const vertex of path) {
+    const near = merged
+      .slice(-2)
+      .find(previous => calculateDistance(previous, vertex) <= distance);
+    merged.push(near ?? vertex);
+  }
+  return merged;
+}
+
+/** Half the height for a thin triangle, and NaN for a single point. */
+function calculateMeanWidth(ring: Coordinates): number {
+  const perimeter = calculateLength({ coordinates: ring, isClosed: true });
+  return (2 * Math.abs(calculateSignedArea(ring))) / perimeter;
+}
+
+/** Removes the spikes and rings that are no wider than `widthMm`. `simplifyPaths` alone keeps any triangle. */
 export function removeSpikes(
   rings: Coordinates[],
   widthMm: number,
 ): Coordinates[] {
-  return simplifyPaths(rings.map(toClipperPath), widthMm * UNITS_PER_MM)
-    .filter(path => path.length > 2)
-    .map(fromClipperPath);
+  const width = widthMm * UNITS_PER_MM;
+  const paths = rings.map(ring =>
+    mergeNearVertices(toClipperPath(ring), width),
+  );
+  return simplifyPaths(paths, width)
+    .map(fromClipperPath)
+    .filter(ring => calculateMeanWidth(ring) > widthMm / 2);
 }
 
 /** Returns the parts of `polylines` that lie on the given side of `clipRings`. */
