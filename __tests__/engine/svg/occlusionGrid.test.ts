@@ -24,11 +24,10 @@ function listVisibleBounds(ringsByArea) {
   return areas.map(createOcclusionGrid(areas, EXTENT).addArea);
 }
 
-/** Returns whether each area is visible. */
-const addAreas = areas => listVisibleBounds(areas).map(Boolean);
+const listVisibilities = areas => listVisibleBounds(areas).map(Boolean);
 
 it('culls an area under a larger one', () => {
-  expect(addAreas([[createCircle(40)], [createCircle(35)]])).toEqual([
+  expect(listVisibilities([[createCircle(40)], [createCircle(35)]])).toEqual([
     true,
     false,
   ]);
@@ -37,13 +36,16 @@ it('culls an area under a larger one', () => {
 it('keeps an area that shows through a hole', () => {
   const band = [createCircle(40), reverseCoordinates(createCircle(0.1))];
 
-  expect(addAreas([band, [createCircle(20)]])).toEqual([true, true]);
+  expect(listVisibilities([band, [createCircle(20)]])).toEqual([true, true]);
 });
 
 it('keeps an area that touches the far corner of the extent', () => {
   const corner = getBoundsRing({ ...EXTENT, minX: 99.9, minY: 99.9 });
 
-  expect(addAreas([[createCircle(50)], [corner]])).toEqual([true, true]);
+  expect(listVisibilities([[createCircle(50)], [corner]])).toEqual([
+    true,
+    true,
+  ]);
 });
 
 it('narrows a partly covered area to the side that shows', () => {
@@ -68,6 +70,7 @@ it('culls only what earlier areas cover, whatever their edges cross', () => {
       const areas = [[cover], ...polygons];
       const visibleBounds = listVisibleBounds(areas);
 
+      // The visible bounds are expanded, since Clipper rounds them.
       const orientedAreas = areas.map(rings => unionRings(rings));
       const uncoveredRings = areas.flatMap((rings, index) =>
         subtractRings(rings, [
