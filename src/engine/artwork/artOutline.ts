@@ -6,7 +6,8 @@ import {
 } from '../geometry/bounds';
 import { CURVE_TOLERANCE_MM } from '../geometry/curves';
 import { createScale } from '../geometry/matrix';
-import { flattenPathSegments, parsePathData } from '../geometry/pathData';
+import { parsePathData } from '../geometry/parsePathData';
+import { flattenPathSegments } from '../geometry/pathData';
 import { toRings } from '../geometry/polygon';
 import type { Outline } from './outline';
 

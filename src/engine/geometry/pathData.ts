@@ -1,20 +1,12 @@
-import svgpath from 'svgpath';
 import { appendCubic, appendQuadratic, CURVE_TOLERANCE_MM } from './curves';
 import { IDENTITY_MATRIX } from './matrix';
+import { parsePathData, type PathSegments } from './parsePathData';
 import type { Coordinates, Matrix, Polyline } from './types';
 
 export interface FlattenOptions {
   matrix?: Matrix;
   /** Measured after `matrix` is applied. */
   tolerance?: number;
-}
-
-/** Absolute segments, with no arc and no shorthand curve. */
-export type PathSegments = ReturnType<typeof svgpath>['segments'];
-
-/** Parses SVG path data up to its first error, as a browser does. */
-export function parsePathData(pathData: string): PathSegments {
-  return svgpath(pathData).abs().unshort().unarc().segments;
 }
 
 /** A gap below this fraction of the tolerance is rounding error, so the subpath is closed. */

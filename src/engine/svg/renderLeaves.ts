@@ -3,7 +3,7 @@ import {
   createTranslation,
   multiplyMatrices,
 } from '../geometry/matrix';
-import type { PathSegments } from '../geometry/pathData';
+import type { PathSegments } from '../geometry/parsePathData';
 import { CLIP_FILL } from './clipSources';
 import { MAX_BITMAP_COUNT } from './limits';
 import type { Renderer, RenderState } from './renderState';

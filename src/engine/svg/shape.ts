@@ -1,7 +1,7 @@
 import { calculateBounds } from '../geometry/bounds';
 import type { FillRuleName } from '../geometry/clipper';
 import { calculateMeanScale } from '../geometry/matrix';
-import type { PathSegments } from '../geometry/pathData';
+import type { PathSegments } from '../geometry/parsePathData';
 import type { StrokeStyle } from '../geometry/stroke';
 import type { Bounds, Coordinates, Matrix } from '../geometry/types';
 import type { ColorResolver, PaintColor } from './color';

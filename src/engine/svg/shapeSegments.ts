@@ -1,4 +1,4 @@
-import { parsePathData, type PathSegments } from '../geometry/pathData';
+import { parsePathData, type PathSegments } from '../geometry/parsePathData';
 import type { Coordinates } from '../geometry/types';
 import type { SvgElement } from './types';
 import {

@@ -1,6 +1,6 @@
 import { unionRings } from '../geometry/clipper';
 import { transformRings } from '../geometry/matrix';
-import type { PathSegments } from '../geometry/pathData';
+import type { PathSegments } from '../geometry/parsePathData';
 import type { FontLoader, LoadedFont } from '../text/fontLoader';
 import { findMissingCharacters, shapeLine } from '../text/shapeLine';
 import {
