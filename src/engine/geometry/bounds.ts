@@ -21,9 +21,19 @@ export function calculateBounds(paths: Coordinates[]): Bounds | null {
 
 /** Returns the bounds that enclose every entry; null when there is none. */
 export function mergeBounds(boundsList: Array<Bounds | null>): Bounds | null {
-  return calculateBounds(
-    boundsList.map(bounds => (bounds ? getBoundsRing(bounds) : [])),
-  );
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const bounds of boundsList) {
+    if (bounds) {
+      minX = bounds.minX < minX ? bounds.minX : minX;
+      maxX = bounds.maxX > maxX ? bounds.maxX : maxX;
+      minY = bounds.minY < minY ? bounds.minY : minY;
+      maxY = bounds.maxY > maxY ? bounds.maxY : maxY;
+    }
+  }
+  return minX <= maxX ? { minX, minY, maxX, maxY } : null;
 }
 
 export function getBoundsWidth({ minX, maxX }: Bounds): number {

@@ -37,24 +37,12 @@ export function flattenPathSegments(
   }: FlattenOptions = {},
 ): Polyline[] {
   const [a, b, c, d, e, f] = matrix;
-  const mapX = (x: number, y: number) => a * x + c * y + e;
-  const mapY = (x: number, y: number) => b * x + d * y + f;
   const polylines: Polyline[] = [];
   let coordinates: Coordinates = [];
   let startX = 0;
   let startY = 0;
   let x = 0;
   let y = 0;
-
-  function startSubpath(hasCloseCommand: boolean): void {
-    if (coordinates.length > 2 || hasCloseCommand) {
-      polylines.push(createPolyline(coordinates, hasCloseCommand, tolerance));
-    }
-    x = startX;
-    y = startY;
-    coordinates = [mapX(x, y), mapY(x, y)];
-  }
-
   for (const segment of segments) {
     switch (segment[0]) {
       case 'C':
@@ -62,12 +50,12 @@ export function flattenPathSegments(
         y = segment[6];
         appendCubic(
           coordinates,
-          mapX(segment[1], segment[2]),
-          mapY(segment[1], segment[2]),
-          mapX(segment[3], segment[4]),
-          mapY(segment[3], segment[4]),
-          mapX(x, y),
-          mapY(x, y),
+          a * segment[1] + c * segment[2] + e,
+          b * segment[1] + d * segment[2] + f,
+          a * segment[3] + c * segment[4] + e,
+          b * segment[3] + d * segment[4] + f,
+          a * x + c * y + e,
+          b * x + d * y + f,
           tolerance,
         );
         break;
@@ -76,36 +64,40 @@ export function flattenPathSegments(
         y = segment[4];
         appendQuadratic(
           coordinates,
-          mapX(segment[1], segment[2]),
-          mapY(segment[1], segment[2]),
-          mapX(x, y),
-          mapY(x, y),
+          a * segment[1] + c * segment[2] + e,
+          b * segment[1] + d * segment[2] + f,
+          a * x + c * y + e,
+          b * x + d * y + f,
           tolerance,
         );
         break;
       case 'L':
         x = segment[1];
         y = segment[2];
-        coordinates.push(mapX(x, y), mapY(x, y));
+        coordinates.push(a * x + c * y + e, b * x + d * y + f);
         break;
       case 'H':
         x = segment[1];
-        coordinates.push(mapX(x, y), mapY(x, y));
+        coordinates.push(a * x + c * y + e, b * x + d * y + f);
         break;
       case 'V':
         y = segment[1];
-        coordinates.push(mapX(x, y), mapY(x, y));
+        coordinates.push(a * x + c * y + e, b * x + d * y + f);
         break;
-      case 'M':
-        startX = segment[1];
-        startY = segment[2];
-        startSubpath(false);
-        break;
-      default:
-        startSubpath(true);
+      default: {
+        const isMove = segment[0] === 'M';
+        if (coordinates.length > 2 || !isMove) {
+          polylines.push(createPolyline(coordinates, !isMove, tolerance));
+        }
+        x = startX = isMove ? segment[1] : startX;
+        y = startY = isMove ? segment[2] : startY;
+        coordinates = [a * x + c * y + e, b * x + d * y + f];
+      }
     }
   }
-  startSubpath(false);
+  if (coordinates.length > 2) {
+    polylines.push(createPolyline(coordinates, false, tolerance));
+  }
   return polylines;
 }
 

@@ -19,6 +19,8 @@ interface Pen extends StrokeStyle {
   tolerance: number;
   /** The angle, in radians, of one chord of a round join or cap. */
   chordAngle: number;
+  /** An outer join is mitered when the cosine of its turn exceeds this. */
+  minMiterCosine: number;
 }
 
 export function createRoundStyle(width: number): StrokeStyle {
@@ -31,16 +33,18 @@ function removeRepeatedVertices(
   minDistance: number,
 ): Coordinates {
   const kept = coordinates.slice(0, 2);
-  const isNearLast = (index: number) =>
-    Math.abs(coordinates[index] - kept[kept.length - 2]) +
-      Math.abs(coordinates[index + 1] - kept[kept.length - 1]) <=
-    minDistance;
+  let [lastX, lastY] = kept;
   for (let index = 2; index < coordinates.length; index += 2) {
-    if (!isNearLast(index)) {
-      kept.push(coordinates[index], coordinates[index + 1]);
+    const x = coordinates[index];
+    const y = coordinates[index + 1];
+    if (Math.hypot(x - lastX, y - lastY) > minDistance) {
+      kept.push(x, y);
+      lastX = x;
+      lastY = y;
     }
   }
-  if (isClosed && kept.length > 2 && isNearLast(0)) {
+  const gap = Math.hypot(lastX - kept[0], lastY - kept[1]);
+  if (isClosed && kept.length > 2 && gap <= minDistance) {
     kept.length -= 2;
   }
   return kept;
@@ -58,53 +62,6 @@ function appendArc(
   for (let index = 0; index <= chordCount; index++) {
     const angle = startAngle + (sweepAngle * index) / chordCount;
     outline.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
-  }
-}
-
-/** Appends the right-hand side of the join at `path[index]`. */
-function appendJoin(
-  outline: Coordinates,
-  path: Coordinates,
-  index: number,
-  pen: Pen,
-): void {
-  const x = path[index];
-  const y = path[index + 1];
-  const previous = (index || path.length) - 2;
-  const next = (index + 2) % path.length;
-  const inLength = Math.hypot(x - path[previous], y - path[previous + 1]);
-  const outLength = Math.hypot(path[next] - x, path[next + 1] - y);
-  const { radius } = pen;
-  const inNormalX = (y - path[previous + 1]) / inLength;
-  const inNormalY = (path[previous] - x) / inLength;
-  const outNormalX = (path[next + 1] - y) / outLength;
-  const outNormalY = (x - path[next]) / outLength;
-  const sine = inNormalX * outNormalY - inNormalY * outNormalX;
-  const cosine = inNormalX * outNormalX + inNormalY * outNormalY;
-  const isOuter = sine >= 0;
-  const miterRatio = Math.sqrt(2 / Math.max(0, 1 + cosine));
-
-  const isMitered = isOuter
-    ? radius * (miterRatio - 1) <= pen.tolerance ||
-      (pen.lineJoin === 'miter' && miterRatio <= pen.miterLimit)
-    : -2 * radius * sine < Math.min(inLength, outLength) * (1 + cosine);
-  if (isMitered) {
-    const scale = radius / (1 + cosine);
-    outline.push(
-      x + (inNormalX + outNormalX) * scale,
-      y + (inNormalY + outNormalY) * scale,
-    );
-  } else if (isOuter && pen.lineJoin === 'round') {
-    const startAngle = Math.atan2(inNormalY, inNormalX);
-    const sweepAngle = Math.atan2(Math.abs(sine), cosine);
-    appendArc(outline, x, y, startAngle, sweepAngle, pen);
-  } else {
-    outline.push(x + inNormalX * radius, y + inNormalY * radius);
-    if (!isOuter) {
-      // Passing through the vertex keeps the winding number positive beside a short segment.
-      outline.push(x, y);
-    }
-    outline.push(x + outNormalX * radius, y + outNormalY * radius);
   }
 }
 
@@ -133,14 +90,52 @@ function traceRightSide(
   isClosed: boolean,
   pen: Pen,
 ): Coordinates {
+  const { radius, minMiterCosine } = pen;
   const outline: Coordinates = [];
-  const skippedCount = isClosed ? 0 : 2;
-  for (
-    let index = skippedCount;
-    index < path.length - skippedCount;
-    index += 2
-  ) {
-    appendJoin(outline, path, index, pen);
+  const firstIndex = isClosed ? 0 : 2;
+  const endIndex = path.length - firstIndex;
+  const previous = isClosed ? path.length - 2 : 0;
+  let x = path[firstIndex];
+  let y = path[firstIndex + 1];
+  let inLength = Math.hypot(x - path[previous], y - path[previous + 1]);
+  let inNormalX = (y - path[previous + 1]) / inLength;
+  let inNormalY = (path[previous] - x) / inLength;
+  for (let index = firstIndex; index < endIndex; index += 2) {
+    const next = (index + 2) % path.length;
+    const nextX = path[next];
+    const nextY = path[next + 1];
+    const outLength = Math.hypot(nextX - x, nextY - y);
+    const outNormalX = (nextY - y) / outLength;
+    const outNormalY = (x - nextX) / outLength;
+    const sine = inNormalX * outNormalY - inNormalY * outNormalX;
+    const cosine = inNormalX * outNormalX + inNormalY * outNormalY;
+    const isOuter = sine >= 0;
+    const isMitered = isOuter
+      ? cosine > minMiterCosine
+      : -2 * radius * sine < Math.min(inLength, outLength) * (1 + cosine);
+    if (isMitered) {
+      const scale = radius / (1 + cosine);
+      outline.push(
+        x + (inNormalX + outNormalX) * scale,
+        y + (inNormalY + outNormalY) * scale,
+      );
+    } else if (isOuter && pen.lineJoin === 'round') {
+      const startAngle = Math.atan2(inNormalY, inNormalX);
+      const sweepAngle = Math.atan2(Math.abs(sine), cosine);
+      appendArc(outline, x, y, startAngle, sweepAngle, pen);
+    } else {
+      outline.push(x + inNormalX * radius, y + inNormalY * radius);
+      if (!isOuter) {
+        // Passing through the vertex keeps the winding number positive beside a short segment.
+        outline.push(x, y);
+      }
+      outline.push(x + outNormalX * radius, y + outNormalY * radius);
+    }
+    x = nextX;
+    y = nextY;
+    inLength = outLength;
+    inNormalX = outNormalX;
+    inNormalY = outNormalY;
   }
   if (!isClosed) {
     appendCap(outline, path, pen);
@@ -191,6 +186,12 @@ export function strokePolylines(
   const radius = style.width / 2;
   const chordAngle =
     Math.PI / 2 / calculateQuadrantChordCount(radius, tolerance);
-  const pen = { ...style, radius, tolerance, chordAngle };
+  // A miter within `tolerance` of the pen's circle stands for any join.
+  const maxMiterRatio = Math.max(
+    1 + tolerance / radius,
+    style.lineJoin === 'miter' ? style.miterLimit : 1,
+  );
+  const minMiterCosine = 2 / maxMiterRatio ** 2 - 1;
+  const pen = { ...style, radius, tolerance, chordAngle, minMiterCosine };
   return polylines.flatMap(polyline => strokePolyline(polyline, pen));
 }

@@ -175,7 +175,11 @@ export async function renderDocument(
     },
     async renderChildren(element, state) {
       for (const child of listRenderedChildren(element)) {
-        await renderElement(renderer, child, state);
+        // Most elements render synchronously, and an `await` costs as much as a small one.
+        const pending = renderElement(renderer, child, state);
+        if (pending) {
+          await pending;
+        }
         visitedCount++;
         if (tools.slicer.isDue()) {
           await tools.slicer.yieldToUi(

@@ -43,8 +43,9 @@ export async function surveyShapes(
     );
     const bounds = calculateFiniteBounds(paths);
     if (bounds) {
-      const margin = ((stroke?.width ?? 0) * calculateMeanScale(matrix)) / 2;
-      const painted = expandBounds(bounds, margin);
+      const painted = stroke
+        ? expandBounds(bounds, (stroke.width * calculateMeanScale(matrix)) / 2)
+        : bounds;
       const isWhite = !stroke && fill?.hex === WHITE_HEX;
       (isWhite ? whiteBounds : inkBounds).push(
         page.bounds ? calculateOverlap(painted, page.bounds) : painted,
