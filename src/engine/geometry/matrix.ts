@@ -65,6 +65,15 @@ export function calculateMaxScale([a, b, c, d]: Matrix): number {
   return Math.max(Math.hypot(a, b), Math.hypot(c, d));
 }
 
+/** True when `matrix` maps a circle to a circle, but for rounding error. */
+export function isSimilarity([a, b, c, d]: Matrix): boolean {
+  const maxError = 1e-12 * (a * a + b * b);
+  return (
+    Math.abs(a * a + b * b - c * c - d * d) <= maxError &&
+    Math.abs(a * c + b * d) <= maxError
+  );
+}
+
 /** The determinant of `matrix` must not be 0. */
 export function invertMatrix(matrix: Matrix): Matrix {
   const [a, b, c, d, e, f] = matrix;

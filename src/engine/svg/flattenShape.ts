@@ -3,11 +3,12 @@ import { dashPolyline } from '../geometry/dash';
 import {
   calculateMaxScale,
   calculateMeanScale,
+  isSimilarity,
   multiplyMatrices,
   transformPolylines,
   transformRings,
 } from '../geometry/matrix';
-import { flattenPathSegments } from '../geometry/pathData';
+import { flattenPathSegments, type FlattenOptions } from '../geometry/pathData';
 import {
   calculateLength,
   countVertices,
@@ -18,7 +19,7 @@ import {
 import { strokePolylines } from '../geometry/stroke';
 import type { Coordinates, Matrix, Polyline } from '../geometry/types';
 import { MAX_VERTEX_COUNT } from './limits';
-import type { Shape, ShapeStroke } from './shape';
+import { scaleStroke, type Shape, type ShapeStroke } from './shape';
 
 export interface FlatStroke {
   centerLines: Polyline[];
@@ -68,9 +69,31 @@ export function createShapeFlattener(
     });
   }
 
-  return ({ segments, matrix: shapeMatrix, fill, stroke }) => {
-    const matrix = multiplyMatrices(pageMatrix, shapeMatrix);
-    if (!(calculateMeanScale(matrix) > 0)) {
+  /** `stroke` and the result are in the units that `options.matrix` maps to. */
+  function flattenStroked(
+    { segments, fill }: Shape,
+    stroke: ShapeStroke,
+    options: FlattenOptions,
+  ): FlatShape & { stroke: FlatStroke } {
+    const polylines = flattenPathSegments(segments, options);
+    addVertices(countVertices(listCoordinates(polylines)));
+    const centerLines = applyDashes(polylines, stroke);
+    function createRings(): Coordinates[] {
+      const rings = strokePolylines(centerLines, stroke, options.tolerance);
+      addVertices(countVertices(rings));
+      return rings;
+    }
+    return {
+      fillRings: fill ? toRings(polylines) : [],
+      stroke: { centerLines, width: stroke.width, createRings },
+    };
+  }
+
+  return shape => {
+    const { segments, fill, stroke } = shape;
+    const matrix = multiplyMatrices(pageMatrix, shape.matrix);
+    const meanScale = calculateMeanScale(matrix);
+    if (!(meanScale > 0)) {
       return { fillRings: [], stroke: null };
     }
     if (!stroke) {
@@ -80,23 +103,23 @@ export function createShapeFlattener(
       addVertices(countVertices(fillRings));
       return { fillRings: fill ? fillRings : [], stroke: null };
     }
-    // A stroke is built in user units, so that a skew or a stretch distorts its width too.
-    const userTolerance = tolerance / calculateMaxScale(matrix);
-    const polylines = flattenPathSegments(segments, {
-      tolerance: userTolerance,
+    // A skew or a stretch distorts the width too, so such a stroke is built in user units.
+    if (isSimilarity(matrix)) {
+      return flattenStroked(shape, scaleStroke(stroke, meanScale), {
+        matrix,
+        tolerance,
+      });
+    }
+    const flat = flattenStroked(shape, stroke, {
+      tolerance: tolerance / calculateMaxScale(matrix),
     });
-    addVertices(countVertices(listCoordinates(polylines)));
-    const dashes = applyDashes(polylines, stroke);
     return {
-      fillRings: fill ? toRings(transformPolylines(polylines, matrix)) : [],
+      fillRings: transformRings(flat.fillRings, matrix),
       stroke: {
-        centerLines: transformPolylines(dashes, matrix),
-        width: stroke.width * calculateMeanScale(matrix),
-        createRings() {
-          const rings = strokePolylines(dashes, stroke, userTolerance);
-          addVertices(countVertices(rings));
-          return orientRings(transformRings(rings, matrix));
-        },
+        centerLines: transformPolylines(flat.stroke.centerLines, matrix),
+        width: stroke.width * meanScale,
+        createRings: () =>
+          orientRings(transformRings(flat.stroke.createRings(), matrix)),
       },
     };
   };

@@ -47,6 +47,15 @@ function readDashPattern(style: Style): number[] {
   return hasGap && pattern.every(length => length >= 0) ? pattern : [];
 }
 
+export function scaleStroke(stroke: ShapeStroke, scale: number): ShapeStroke {
+  return {
+    ...stroke,
+    width: stroke.width * scale,
+    dashPattern: stroke.dashPattern.map(length => length * scale),
+    dashOffset: stroke.dashOffset * scale,
+  };
+}
+
 export function readStroke(
   style: Style,
   resolveColor: ColorResolver,
