@@ -101,15 +101,30 @@ function areChainsTouching(first: Chain, second: Chain): boolean {
   let otherStart = 0;
   for (let index = 0; index <= lastIndex; index += 2) {
     const minY = path[index + 1] - TOUCH_DISTANCE;
-    const maxY = path[index + 3] + TOUCH_DISTANCE;
-    while (otherStart <= otherLastIndex && other[otherStart + 3] < minY) {
+    while (other[otherStart + 3] < minY) {
       otherStart += 2;
+      if (otherStart > otherLastIndex) {
+        return false;
+      }
     }
+    const maxY = path[index + 3] + TOUCH_DISTANCE;
+    const startX = path[index];
+    const endX = path[index + 2];
+    const minX = (startX < endX ? startX : endX) - TOUCH_DISTANCE;
+    const maxX = (startX < endX ? endX : startX) + TOUCH_DISTANCE;
     for (
       let otherIndex = otherStart;
       otherIndex <= otherLastIndex && other[otherIndex + 1] <= maxY;
       otherIndex += 2
     ) {
+      const otherX = other[otherIndex];
+      const isBeside =
+        otherX < minX
+          ? other[otherIndex + 2] < minX
+          : otherX > maxX && other[otherIndex + 2] > maxX;
+      if (isBeside) {
+        continue;
+      }
       const isAdjacent =
         (sharesBottom && index === 0 && otherIndex === 0) ||
         (sharesTop && index === lastIndex && otherIndex === otherLastIndex);
