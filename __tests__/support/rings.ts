@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { getBoundsRing } from '../../src/engine/geometry/bounds';
-import { reverseCoordinates } from '../../src/engine/geometry/polygon';
+import {
+  calculateWindingNumber,
+  reverseCoordinates,
+} from '../../src/engine/geometry/polygon';
 
 const corner = fc.record({ x: fc.nat(30), y: fc.nat(30) });
 
@@ -26,3 +29,12 @@ const square = fc
 export const latticeRings = fc.array(fc.oneof(polygon, square), {
   maxLength: 8,
 });
+
+/** One point in each cell of the lattice, clear of every edge between lattice points. */
+export const LATTICE_PROBES = Array.from({ length: 36 * 36 }, (_, index) => ({
+  x: (index % 36) + 0.4142,
+  y: Math.floor(index / 36) + 0.732,
+}));
+
+export const sumWindings = (rings, point) =>
+  rings.reduce((sum, ring) => sum + calculateWindingNumber(ring, point), 0);

@@ -5,28 +5,23 @@ import {
 } from '../../../src/engine/geometry/bounds';
 import { createEllipseRing } from '../../../src/engine/geometry/curves';
 import {
-  calculateWindingNumber,
   reverseCoordinates,
+  toClosedPolylines,
 } from '../../../src/engine/geometry/polygon';
+import {
+  createRoundStyle,
+  strokePolylines,
+} from '../../../src/engine/geometry/stroke';
 import { createAreaClipper } from '../../../src/engine/svg/areaClipper';
 import { createTimeSlicer } from '../../../src/engine/task';
-import { latticeRings } from '../../support/rings';
+import { LATTICE_PROBES, latticeRings, sumWindings } from '../../support/rings';
 
 const createClipper = () => createAreaClipper(createTimeSlicer());
 const PLATE = getBoundsRing({ minX: 0, minY: 0, maxX: 36, maxY: 36 });
 
-/** One point in each cell of the lattice, clear of every edge between lattice points. */
-const PROBES = Array.from({ length: 36 * 36 }, (_, index) => ({
-  x: (index % 36) + 0.4142,
-  y: Math.floor(index / 36) + 0.732,
-}));
-
-const sumWindings = (rings, point) =>
-  rings.reduce((sum, ring) => sum + calculateWindingNumber(ring, point), 0);
-
 /** Returns the probes at which the winding number of `result` is not the expected 1 or 0. */
 function listWrongProbes(result, subject, clip, isFilled) {
-  return PROBES.filter(
+  return LATTICE_PROBES.filter(
     probe =>
       sumWindings(result, probe) !==
       Number(isFilled(sumWindings(subject, probe), sumWindings(clip, probe))),
@@ -71,7 +66,7 @@ describe.each([
     const circles = fc
       .sample(
         fc.tuple(
-          fc.constantFrom(...PROBES),
+          fc.constantFrom(...LATTICE_PROBES),
           fc.boolean(),
           fc.constantFrom(0.3, 0.7, 1.2),
         ),
@@ -107,4 +102,46 @@ it('leaves a spike without area out of the bounds', async () => {
   const rings = await createClipper().normalize([spiked], 'evenodd');
 
   expect(calculateBounds(rings).maxX).toBe(6);
+});
+
+describe('a stroke subtracted in parts', () => {
+  const stroke = fc
+    .tuple(latticeRings, fc.constantFrom(0.5, 1.5, 4))
+    .map(([rings, width]) =>
+      strokePolylines(toClosedPolylines(rings), createRoundStyle(width)),
+    );
+
+  it('covers what the clip leaves of it, and has no negative winding number', async () => {
+    await fc.assert(
+      fc.asyncProperty(stroke, latticeRings, async (subject, clip) => {
+        const result = await createClipper().subtractInParts(subject, clip);
+
+        const wrongProbes = LATTICE_PROBES.filter(
+          probe =>
+            Math.sign(sumWindings(result, probe)) !==
+            Number(
+              sumWindings(subject, probe) > 0 && sumWindings(clip, probe) === 0,
+            ),
+        );
+        expect(wrongProbes).toEqual([]);
+      }),
+      { seed: 12, numRuns: 60 },
+    );
+  });
+
+  it('has the bounds of the stroke subtracted whole', async () => {
+    const listSides = rings => Object.values(calculateBounds(rings) ?? {});
+
+    await fc.assert(
+      fc.asyncProperty(stroke, latticeRings, async (subject, clip) => {
+        const parts = await createClipper().subtractInParts(subject, clip);
+        const whole = await createClipper().subtract(subject, clip);
+
+        expect(listSides(parts)).toEqual(
+          listSides(whole).map(side => expect.closeTo(side, 2)),
+        );
+      }),
+      { seed: 12, numRuns: 200 },
+    );
+  });
 });

@@ -9,6 +9,11 @@ import {
 /** Puts the ink's corner, from which probes are measured, at the page's. */
 const CORNER_MARK = '<rect width="1" height="1"/>';
 
+const PROBES = Array.from({ length: 400 }, (_, index) => ({
+  x: 12.3 + 4 * (index % 20),
+  y: 12.7 + 4 * Math.floor(index / 20),
+}));
+
 const createCircle = ({ x, y, radius, isWhite }) =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${
     isWhite ? '#fff' : '#000'
@@ -22,10 +27,6 @@ it('shows the topmost of a deep stack of circles', async () => {
     radius: fc.integer({ min: 1, max: 25 }),
     isWhite: fc.boolean(),
   });
-  const probes = Array.from({ length: 400 }, (_, index) => ({
-    x: 12.3 + 4 * (index % 20),
-    y: 12.7 + 4 * Math.floor(index / 20),
-  }));
   const measureDepth = ({ x, y, radius }, probe) =>
     radius - Math.hypot(probe.x - x, probe.y - y);
 
@@ -37,7 +38,7 @@ it('shows the topmost of a deep stack of circles', async () => {
           createSvg(CORNER_MARK + circles.map(createCircle).join('')),
         );
 
-        const wrongProbes = probes.filter(probe => {
+        const wrongProbes = PROBES.filter(probe => {
           const topmost = circles.findLast(
             entry => measureDepth(entry, probe) > -0.05,
           );
@@ -94,4 +95,46 @@ it('cuts no seam where a shape refills its own knock-out', async () => {
     }),
     { seed: 3, numRuns: 30 },
   );
+});
+
+it('shows the topmost of hundreds of outlined white circles', async () => {
+  const position = fc.integer({ min: 150, max: 850 }).map(value => value / 10);
+  const circles = fc.sample(fc.record({ x: position, y: position }), {
+    seed: 4,
+    numRuns: 300,
+    unbiased: true,
+  });
+  const content = circles.map(
+    ({ x, y }) => `<circle cx="${x}" cy="${y}" r="6"/>`,
+  );
+  const measureDistance = ({ x, y }, probe) =>
+    Math.hypot(probe.x - x, probe.y - y);
+
+  const { isEngravedAt } = await resolveSvg(
+    createSvg(
+      `${CORNER_MARK}<g fill="#fff" stroke="#000" stroke-width="2">${content.join(
+        '',
+      )}</g>`,
+    ),
+  );
+
+  const wrongProbes = PROBES.filter(probe => {
+    const topmost = circles.findLast(
+      circle => measureDistance(circle, probe) < 7.05,
+    );
+    const offset = topmost ? Math.abs(measureDistance(topmost, probe) - 6) : 9;
+    const isOnEdge = Math.abs(offset - 1) < 0.05;
+    return !isOnEdge && isEngravedAt(probe.x, probe.y) !== offset < 1;
+  });
+  expect(wrongProbes).toEqual([]);
+});
+
+it('keeps the two rings of a border round a white shape whole', async () => {
+  const { layers } = await resolveSvg(
+    createSvg(
+      '<circle cx="50" cy="50" r="40" fill="none" stroke="#000" stroke-width="2"/><rect x="25" y="25" width="50" height="50" fill="#fff"/>',
+    ),
+  );
+
+  expect(layers.flatMap(layer => layer.rings)).toHaveLength(2);
 });

@@ -1,45 +1,16 @@
-import { calculateBounds, getBoundsCenter, intersectsBounds } from './bounds';
+import { containsBounds, getBoundsCenter, intersectsBounds } from './bounds';
+import { cropToHalfPlane, type HalfPlane } from './halfPlane';
 import { containsPoint } from './polygon';
+import { getRingBounds } from './ringBounds';
 import type { Bounds, Coordinates } from './types';
 
-/** A ring is cropped again at each level of tiles, and most levels only need its bounds. */
-const boundsByRing = new WeakMap<Coordinates, Bounds | null>();
-
-function getRingBounds(ring: Coordinates): Bounds | null {
-  const bounds = boundsByRing.get(ring) ?? calculateBounds([ring]);
-  boundsByRing.set(ring, bounds);
-  return bounds;
-}
-
-/** Keeps the part where `sign · (coordinate − limit)` is not negative, by Sutherland–Hodgman. */
-function cropToHalfPlane(
-  ring: Coordinates,
-  axis: 0 | 1,
-  limit: number,
-  sign: 1 | -1,
-): Coordinates {
-  const cropped: Coordinates = [];
-  const crossAxis = 1 - axis;
-  let previous = ring.length - 2;
-  let wasInside = sign * (ring[previous + axis] - limit) >= 0;
-  for (let index = 0; index < ring.length; index += 2) {
-    const isInside = sign * (ring[index + axis] - limit) >= 0;
-    if (isInside !== wasInside) {
-      const fraction =
-        (limit - ring[previous + axis]) /
-        (ring[index + axis] - ring[previous + axis]);
-      const crossing =
-        ring[previous + crossAxis] +
-        fraction * (ring[index + crossAxis] - ring[previous + crossAxis]);
-      cropped.push(axis ? crossing : limit, axis ? limit : crossing);
-    }
-    if (isInside) {
-      cropped.push(ring[index], ring[index + 1]);
-    }
-    previous = index;
-    wasInside = isInside;
-  }
-  return cropped;
+function listHalfPlanes({ minX, minY, maxX, maxY }: Bounds): HalfPlane[] {
+  return [
+    { axis: 0, limit: minX, sign: 1 },
+    { axis: 0, limit: maxX, sign: -1 },
+    { axis: 1, limit: minY, sign: 1 },
+    { axis: 1, limit: maxY, sign: -1 },
+  ];
 }
 
 /**
@@ -47,29 +18,19 @@ function cropToHalfPlane(
  * `rings` must not be mutated afterwards.
  */
 export function cropRings(rings: Coordinates[], window: Bounds): Coordinates[] {
-  const croppedRings: Coordinates[] = [];
-  for (let ring of rings) {
-    const bounds = getRingBounds(ring);
-    if (!bounds || !intersectsBounds(bounds, window)) {
-      continue;
-    }
-    if (bounds.minX < window.minX) {
-      ring = cropToHalfPlane(ring, 0, window.minX, 1);
-    }
-    if (bounds.maxX > window.maxX) {
-      ring = cropToHalfPlane(ring, 0, window.maxX, -1);
-    }
-    if (bounds.minY < window.minY) {
-      ring = cropToHalfPlane(ring, 1, window.minY, 1);
-    }
-    if (bounds.maxY > window.maxY) {
-      ring = cropToHalfPlane(ring, 1, window.maxY, -1);
-    }
-    if (ring.length >= 6) {
-      croppedRings.push(ring);
+  const insideRings: Coordinates[] = [];
+  const crossingRings: Coordinates[] = [];
+  for (const ring of rings) {
+    const bounds = ring.length >= 6 && getRingBounds(ring);
+    if (bounds && intersectsBounds(bounds, window)) {
+      (containsBounds(window, bounds) ? insideRings : crossingRings).push(ring);
     }
   }
-  return croppedRings;
+  return crossingRings.length > 0
+    ? insideRings.concat(
+        listHalfPlanes(window).reduce(cropToHalfPlane, crossingRings),
+      )
+    : insideRings;
 }
 
 function runsAlongSides(ring: Coordinates, window: Bounds): boolean {

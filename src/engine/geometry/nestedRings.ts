@@ -1,13 +1,10 @@
-import {
-  calculateBounds,
-  containsBounds,
-  forEachOverlappingPair,
-} from './bounds';
+import { containsBounds, forEachOverlappingPair } from './bounds';
 import {
   calculateSignedArea,
   calculateWindingNumber,
   reverseCoordinates,
 } from './polygon';
+import { getRingBounds } from './ringBounds';
 import { findTouchingRings } from './touchingRings';
 import type { Bounds, Coordinates } from './types';
 
@@ -63,7 +60,7 @@ export function resolveNestedRings(
     (isTouching, index): Entry => ({
       ring: rings[index],
       operand: index < subject.length ? 'subject' : 'clip',
-      bounds: calculateBounds([rings[index]]) as Bounds,
+      bounds: getRingBounds(rings[index]) as Bounds,
       isTouching,
       enclosesTouching: false,
       windings: { subject: 0, clip: 0 },

@@ -1,6 +1,5 @@
 import { AppError } from '../../errors/AppError';
 import {
-  calculateBounds,
   getBoundsCenter,
   getBoundsHeight,
   getBoundsWidth,
@@ -20,6 +19,8 @@ import {
   type Windings,
 } from '../geometry/nestedRings';
 import { countVertices, listCoordinates } from '../geometry/polygon';
+import { mergeRingBounds } from '../geometry/ringBounds';
+import { splitNearClip } from '../geometry/splitNearClip';
 import type { Bounds, Coordinates, Polyline } from '../geometry/types';
 import type { TimeSlicer } from '../task';
 import { MAX_CLIPPED_VERTEX_COUNT } from './limits';
@@ -34,6 +35,8 @@ export interface AreaClipper {
   normalize(rings: Rings, fillRule: FillRuleName): Promise<Rings>;
   intersect(subject: Rings, clip: Rings): Promise<Rings>;
   subtract(subject: Rings, clip: Rings): Promise<Rings>;
+  /** Faster for a stroke, which overlaps itself. The result is in parts, which may still overlap. */
+  subtractInParts(orientedSubject: Rings, clip: Rings): Promise<Rings>;
   coversBounds(rings: Rings, bounds: Bounds): boolean;
   clipLines(
     polylines: Polyline[],
@@ -83,7 +86,7 @@ const NESTING_TILE: TileLimits = { maxVertexCount: 8000, maxAspectRatio: 1 };
 const CLIPPER_TILE: TileLimits = { maxVertexCount: 2000, maxAspectRatio: 8 };
 /** Many coincident edges never separate, however small the tile. */
 const MAX_TILE_DEPTH = 12;
-/** Cropping a vertex, and testing it for contact, cost about these fractions of clipping it. */
+/** Cropping a vertex, and filtering it out by contact or distance, cost about these fractions of clipping it. */
 const CROP_COST_RATIO = 0.05;
 const NESTING_COST_RATIO = 0.2;
 
@@ -118,7 +121,7 @@ export function createAreaClipper(slicer: TimeSlicer): AreaClipper {
     limits: TileLimits,
     mapTile: (tile: Tile, vertexCount: number) => Promise<Rings> | Rings,
   ): Promise<Rings> {
-    const bounds = calculateBounds(subject);
+    const bounds = mergeRingBounds(subject);
     if (!bounds) {
       return [];
     }
@@ -170,10 +173,25 @@ export function createAreaClipper(slicer: TimeSlicer): AreaClipper {
     });
   }
 
+  function subtractInParts(subject: Rings, clip: Rings) {
+    const wholeTile = { subject, clip, depth: 0 };
+    return mapTiles(wholeTile, NESTING_TILE, async (tile, vertexCount) => {
+      countWork(NESTING_COST_RATIO * vertexCount);
+      const { unclipped, remaining } = splitNearClip(tile);
+      const results = [unclipped];
+      for (const operands of remaining) {
+        const part = { ...operands, depth: tile.depth };
+        results.push(await clipInTiles(OPERATIONS.subtract, part));
+      }
+      return results.flat();
+    });
+  }
+
   return {
     normalize: (rings, fillRule) => combine(OPERATIONS[fillRule], rings, []),
     intersect: (subject, clip) => combine(OPERATIONS.intersect, subject, clip),
     subtract: (subject, clip) => combine(OPERATIONS.subtract, subject, clip),
+    subtractInParts,
     coversBounds(rings, bounds) {
       countWork(CROP_COST_RATIO * countVertices(rings));
       return coversBounds(rings, bounds);

@@ -1,5 +1,6 @@
 import { expandBounds } from '../geometry/bounds';
 import { cropRings } from '../geometry/cropRings';
+import { countVertices } from '../geometry/polygon';
 import { createRoundStyle, strokePolylines } from '../geometry/stroke';
 import type { Composition } from './composition';
 import { createKnockOuts } from './knockOuts';
@@ -8,6 +9,11 @@ import type { Area, SvgPaint } from './types';
 
 /** An engraved hairline is widened to this, so that it cannot fall between two raster rows. */
 const MIN_LINE_WIDTH_MM = 0.15;
+/**
+ * Up to this many vertices of strokes are clipped whole. A ring that stays whole can be burnt as a
+ * border, which saves time only in sparse artwork.
+ */
+const MAX_WHOLE_STROKE_VERTEX_COUNT = 30_000;
 
 function toArea(paint: SvgPaint, mmPerUnit: number): Area {
   if (!paint.stroke?.isHairline) {
@@ -39,6 +45,13 @@ export async function listEngravedAreas(
   const knockOuts = createKnockOuts(knockOutPaints, composition);
   const occlusionGrid =
     knockOutPaints.length > 0 && createOcclusionGrid(paints, extent);
+  const strokeVertexCount = countVertices(
+    paints.flatMap(({ stroke, rings }) => (stroke ? rings : [])),
+  );
+  const subtractFromStroke =
+    strokeVertexCount > MAX_WHOLE_STROKE_VERTEX_COUNT
+      ? clipper.subtractInParts
+      : clipper.subtract;
 
   /** In a stack of shapes most is occluded, and culling it spares Clipper. Call it front to back. */
   function cropToVisible(paint: SvgPaint, area: Area): Area | null {
@@ -50,13 +63,13 @@ export async function listEngravedAreas(
     return bounds && { rings: cropRings(rings, bounds), bounds, isOriented };
   }
 
-  async function subtractKnockOuts({ rings, bounds }: Area): Promise<Area> {
+  async function subtractKnockOuts(
+    paint: SvgPaint,
+    { rings, bounds }: Area,
+  ): Promise<Area> {
     const hidden = await knockOuts.listRings(bounds);
-    return {
-      rings: await clipper.subtract(rings, hidden),
-      bounds,
-      isOriented: true,
-    };
+    const subtract = paint.stroke ? subtractFromStroke : clipper.subtract;
+    return { rings: await subtract(rings, hidden), bounds, isOriented: true };
   }
 
   const areas: Area[] = [];
@@ -67,7 +80,9 @@ export async function listEngravedAreas(
       const visible = cropToVisible(paint, area);
       if (visible) {
         const isKnockedOut = knockOuts.intersectsBounds(area.bounds);
-        areas.push(isKnockedOut ? await subtractKnockOuts(visible) : area);
+        areas.push(
+          isKnockedOut ? await subtractKnockOuts(paint, visible) : area,
+        );
       }
     } else if (isKnockOut(paint)) {
       const visible = cropToVisible(paint, paint);
