@@ -9,6 +9,8 @@ export interface TaskOptions {
 
 /** Long enough to make the timer's cost negligible, and well under the 50 ms that a tap can wait. */
 const TIME_SLICE_MS = 24;
+/** Each report renders the UI on the same thread, and a progress bar animates between reports. */
+const PROGRESS_INTERVAL_MS = 200;
 
 export interface TimeSlicer {
   /** Cheap enough for an inner loop: `if (slicer.isDue()) await slicer.yieldToUi(fraction)`. */
@@ -28,10 +30,12 @@ export function createTimeSlicer({
   onProgress,
 }: TaskOptions = {}): TimeSlicer {
   let sliceEndMs = Date.now() + TIME_SLICE_MS;
+  let nextReportMs = 0;
   return {
     isDue: () => Date.now() >= sliceEndMs,
     async yieldToUi(fraction) {
-      if (fraction !== undefined) {
+      if (fraction !== undefined && Date.now() >= nextReportMs) {
+        nextReportMs = Date.now() + PROGRESS_INTERVAL_MS;
         onProgress?.(fraction);
       }
       await new Promise<void>(resolve => setTimeout(resolve, 0));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { EditorHeader } from '../components/editor/EditorHeader';
 import { PhoneLayout } from '../components/editor/PhoneLayout';
 import { EditorSheets } from '../components/editor/sheets/EditorSheets';
@@ -8,10 +9,10 @@ import { Screen } from '../components/ui';
 import { useFileImport } from '../hooks/useFileImport';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 
-export function EditorScreen() {
+/** Memoised, so that an import's progress renders only its sheet. */
+const Editor = memo(({ onImport }: { onImport(): void }) => {
   const { width, isTablet } = useWindowLayout();
-  const fileImport = useFileImport();
-  const actions = useEditorActions(fileImport.pickFile);
+  const actions = useEditorActions(onImport);
   const Layout = isTablet ? TabletLayout : PhoneLayout;
   return (
     <Screen
@@ -24,7 +25,16 @@ export function EditorScreen() {
         sheetName={actions.sheetName}
         onClose={actions.closeSheet}
       />
-      <SvgImportSheet fileImport={fileImport} />
     </Screen>
+  );
+});
+
+export function EditorScreen() {
+  const fileImport = useFileImport();
+  return (
+    <>
+      <Editor onImport={fileImport.pickFile} />
+      <SvgImportSheet fileImport={fileImport} />
+    </>
   );
 }
