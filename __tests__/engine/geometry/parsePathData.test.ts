@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { parsePathData } from '../../../src/engine/geometry/parsePathData';
+import {
+  parsePathData,
+  parsePathDataSliced,
+  PATH_CHUNK_LENGTH,
+} from '../../../src/engine/geometry/parsePathData';
+import { createTimeSlicer } from '../../../src/engine/task';
 
 const RUNS = { seed: 2107, numRuns: 100 };
 const number = fc.oneof(
@@ -109,4 +114,38 @@ describe('parsePathData', () => {
       expect(parsePathData(`M0 0C${value.repeat(5)}`)).toEqual([['M', 0, 0]]);
     },
   );
+});
+
+describe('parsePathDataSliced', () => {
+  const subpath = fc
+    .tuple(fc.constantFrom('M', 'm', 'm'), createCommand(1), fc.boolean())
+    .map(
+      ([move, { letter, segments }, isClosed]) =>
+        `${move}.1-.7${letter}${segments.flat().join(' ')}${
+          isClosed ? 'z' : ''
+        }`,
+    );
+  const longPath = fc
+    .array(subpath, { minLength: 1, maxLength: 9 })
+    .map(subpaths => subpaths.join(''))
+    .map(text => text.repeat((2.5 * PATH_CHUNK_LENGTH) / text.length));
+
+  it.each([
+    ['a long path', pathData => pathData],
+    ['a long path with an error', pathData => `${pathData}L5${pathData}`],
+    ['a long path that ends in an error', pathData => `${pathData}L5`],
+    ['a long path without a first move', pathData => `L5 5${pathData}`],
+  ])('reads %s as parsePathData does', async (_, createPathData) => {
+    await fc.assert(
+      fc.asyncProperty(longPath.map(createPathData), async pathData => {
+        const segments = await parsePathDataSliced(
+          pathData,
+          createTimeSlicer(),
+        );
+
+        expect(segments.join(';')).toBe(parsePathData(pathData).join(';'));
+      }),
+      { ...RUNS, numRuns: 8 },
+    );
+  });
 });

@@ -60,3 +60,11 @@ it('fills a path whose first edge is only rounding error', async () => {
     await measureShape('<path d="M.3 10l1e-14 0L50.3 10v40z"/>'),
   ).toBeCloseTo(1000);
 });
+
+it('fills every subpath of a path that is parsed in chunks', async () => {
+  const row = `${'m1 0h.5v.5h-.5z'.repeat(60)}m-60 1`;
+
+  expect(await measureShape(`<path d="M9 9${row.repeat(60)}"/>`)).toBeCloseTo(
+    60 * 60 * 0.25,
+  );
+});

@@ -1,4 +1,5 @@
 import svgpath from 'svgpath';
+import type { TimeSlicer } from '../task';
 
 /** Absolute segments, with no arc and no shorthand curve. */
 export type PathSegments = ReturnType<typeof svgpath>['segments'];
@@ -10,6 +11,9 @@ const LONG_COMMAND = new RegExp(
   `[A-DF-Za-df-z][^A-DF-Za-df-z]{${MAX_COMMAND_LENGTH},}`,
   'g',
 );
+
+/** Parsing this many characters takes about half a time slice. */
+export const PATH_CHUNK_LENGTH = 20_000;
 
 /** Each captures a sign and the digits without leading zeros. The lookaheads keep a number whole. */
 const NUMBER =
@@ -52,8 +56,7 @@ function normalizeCommand(command: string): string {
   return letter + segments.slice(segments[0] === repeatedLetter ? 1 : 0);
 }
 
-/** Parses SVG path data up to its first error, as a browser does. */
-export function parsePathData(pathData: string): PathSegments {
+function parsePath(pathData: string): ReturnType<typeof svgpath> {
   const path = svgpath(
     pathData.length > MAX_COMMAND_LENGTH
       ? pathData.replace(LONG_COMMAND, normalizeCommand)
@@ -63,5 +66,39 @@ export function parsePathData(pathData: string): PathSegments {
   const wholePath = path.err
     ? svgpath(pathData.replace(COMMAND, normalizeCommand))
     : path;
-  return wholePath.abs().unshort().unarc().segments;
+  return wholePath.abs().unshort().unarc();
+}
+
+/** Parses SVG path data up to its first error, as a browser does. */
+export function parsePathData(pathData: string): PathSegments {
+  return parsePath(pathData).segments;
+}
+
+/** As `parsePathData`, but yields to the UI between subpaths: a traced picture is often one path. */
+export async function parsePathDataSliced(
+  pathData: string,
+  slicer: TimeSlicer,
+): Promise<PathSegments> {
+  const chunks: PathSegments[] = [];
+  const moveLetter = /[Mm]|$/g;
+  // A move to the end of the previous chunk, from which a relative move continues.
+  let prefix = '';
+  for (let start = 0; start < pathData.length; ) {
+    moveLetter.lastIndex = start + PATH_CHUNK_LENGTH;
+    const end = moveLetter.exec(pathData)?.index ?? pathData.length;
+    const { segments, err } = parsePath(
+      `${prefix}${pathData.slice(start, end)}m0 0`,
+    );
+    chunks.push(segments.slice(prefix ? 1 : 0, err ? undefined : -1));
+    if (err) {
+      break;
+    }
+    const [, x, y] = segments[segments.length - 1];
+    prefix = `M${x} ${y}`;
+    start = end;
+    if (slicer.isDue()) {
+      await slicer.yieldToUi();
+    }
+  }
+  return chunks.flat();
 }

@@ -11,7 +11,12 @@ import {
   isExternalUrl,
   listRenderedChildren,
 } from './references';
-import { renderImage, renderSegments, renderText } from './renderLeaves';
+import {
+  renderImage,
+  renderPath,
+  renderSegments,
+  renderText,
+} from './renderLeaves';
 import type { Renderer, RenderState } from './renderState';
 import type { Shape } from './shape';
 import { createShapeSegments } from './shapeSegments';
@@ -110,6 +115,8 @@ function renderContent(
       }
       return target && renderElement(renderer, target, state, element);
     }
+    case 'path':
+      return renderPath(renderer, element, state);
     case 'text':
       return renderText(renderer, element, state);
     case 'image':

@@ -3,7 +3,12 @@ import {
   createTranslation,
   multiplyMatrices,
 } from '../geometry/matrix';
-import type { PathSegments } from '../geometry/parsePathData';
+import {
+  parsePathData,
+  parsePathDataSliced,
+  PATH_CHUNK_LENGTH,
+  type PathSegments,
+} from '../geometry/parsePathData';
 import { CLIP_FILL } from './clipSources';
 import { MAX_BITMAP_COUNT } from './limits';
 import type { Renderer, RenderState } from './renderState';
@@ -50,6 +55,20 @@ export function renderSegments(
       ? null
       : readStroke(style, resolveColor, isNonScaling ? matrix : undefined),
   });
+}
+
+/** Returns a promise only for a long path. */
+export function renderPath(
+  renderer: Renderer,
+  element: SvgElement,
+  state: RenderState,
+): Promise<void> | void {
+  const pathData = element.attributes.d ?? '';
+  const addShape = (segments: PathSegments) =>
+    renderSegments(renderer, element, segments, state);
+  return pathData.length > PATH_CHUNK_LENGTH
+    ? parsePathDataSliced(pathData, renderer.slicer).then(addShape)
+    : addShape(parsePathData(pathData));
 }
 
 export async function renderText(

@@ -1,4 +1,4 @@
-import { parsePathData, type PathSegments } from '../geometry/parsePathData';
+import type { PathSegments } from '../geometry/parsePathData';
 import type { Coordinates } from '../geometry/types';
 import type { SvgElement } from './types';
 import {
@@ -96,7 +96,7 @@ export function createRectangleSegments(
   );
 }
 
-/** Returns the outline of a path or a basic shape, in user units; undefined for any other element. */
+/** Returns the outline of a basic shape, in user units; undefined for any other element. */
 export function createShapeSegments(
   { name, attributes }: SvgElement,
   context: LengthContext,
@@ -118,8 +118,6 @@ export function createShapeSegments(
   };
 
   switch (name) {
-    case 'path':
-      return parsePathData(attributes.d ?? '');
     case 'polygon':
     case 'polyline':
       return createPolylineSegments(
