@@ -136,7 +136,10 @@ function calculateMeanWidth(ring: Coordinates): number {
   return (2 * Math.abs(calculateSignedArea(ring))) / perimeter;
 }
 
-/** Removes the spikes and rings that are no wider than `widthMm`. `simplifyPaths` alone keeps any triangle. */
+/**
+ * Removes the spikes that are no wider than `widthMm`, and the rings whose mean width is at most twice
+ * that. `simplifyPaths` alone keeps any triangle.
+ */
 export function removeSpikes(
   rings: Coordinates[],
   widthMm: number,
@@ -147,7 +150,7 @@ export function removeSpikes(
   );
   return simplifyPaths(paths, width)
     .map(fromClipperPath)
-    .filter(ring => calculateMeanWidth(ring) > widthMm / 2);
+    .filter(ring => calculateMeanWidth(ring) > 2 * widthMm);
 }
 
 /** Returns the parts of `polylines` that lie on the given side of `clipRings`. */

@@ -2,8 +2,8 @@ import { calculateBounds, forEachOverlappingPair } from './bounds';
 import { reverseCoordinates } from './polygon';
 import type { Bounds, Coordinates } from './types';
 
-/** Edges nearer than this count as touching. It exceeds the step to which Clipper rounds. */
-const TOUCH_DISTANCE = 0.0002;
+/** Edges nearer than this count as touching. It exceeds the gaps that Clipper's rounding leaves. */
+export const TOUCH_DISTANCE = 0.001;
 
 /** A monotone run of a ring's edges, which cannot touch itself: Y increases or, where it is level, X does. */
 interface Chain {

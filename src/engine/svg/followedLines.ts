@@ -1,14 +1,14 @@
 import type { LineLayer } from '../artwork/types';
 import { expandBounds } from '../geometry/bounds';
-import { offsetRings, removeSpikes, unionRings } from '../geometry/clipper';
+import { offsetRings, unionRings } from '../geometry/clipper';
 import { toClosedPolylines } from '../geometry/polygon';
 import type { Coordinates, Polyline } from '../geometry/types';
-import type { TimeSlicer } from '../task';
 import { EDGE_MARGIN } from './clipRegion';
 import type { Composition } from './composition';
 import { createKnockOuts } from './knockOuts';
 import { getColorKey } from './palette';
 import type { SvgPaint } from './types';
+import { weldFills } from './weldFills';
 
 type LineOperation = LineLayer['operation'];
 
@@ -16,29 +16,6 @@ type LineOperation = LineLayer['operation'];
 interface OutlinedFills {
   operation: LineOperation;
   rings: Coordinates[][];
-}
-
-/** A few steps of Clipper's rounding, in drawing units. */
-const SLIVER_WIDTH = 0.0003;
-
-/**
- * Where edges coincide, a union leaves spikes and gaps of rounding error, and a cut would follow
- * them through the piece. Growing the area and shrinking it again closes the gaps.
- */
-async function weldFills(
-  rings: Coordinates[],
-  slicer: TimeSlicer,
-): Promise<Coordinates[]> {
-  await slicer.yieldToUi();
-  let outline = removeSpikes(unionRings(rings), SLIVER_WIDTH);
-  for (const distance of [SLIVER_WIDTH, -SLIVER_WIDTH]) {
-    await slicer.yieldToUi();
-    outline = removeSpikes(
-      offsetRings(outline, distance, 'miter'),
-      SLIVER_WIDTH,
-    );
-  }
-  return outline;
 }
 
 /** Exporters often stack copies of a path, and each would be cut again. */
