@@ -15,6 +15,7 @@ import {
 import { createRoundStyle, strokePolylines } from '../geometry/stroke';
 import type { Coordinates, Polyline } from '../geometry/types';
 import { createTimeSlicer, type TaskOptions, type TimeSlicer } from '../task';
+import { selectOuterPaths } from './outerPaths';
 
 type Rings = Coordinates[];
 
@@ -107,8 +108,13 @@ export async function createCutContour(
 ): Promise<Rings> {
   const slicer = createTimeSlicer(options);
   const bridgeRadiusMm = Math.max(offsetMm, MIN_BRIDGE_RADIUS_MM);
+  const polylines = await selectOuterPaths(
+    layers.flatMap(listPolylines),
+    offsetMm + bridgeRadiusMm,
+    slicer,
+  );
   const inkRings: Rings = [];
-  for (const polyline of layers.flatMap(listPolylines)) {
+  for (const polyline of polylines) {
     const bounds = calculateBounds([polyline.coordinates]);
     // The contour cannot enter the concavities of a detail this small.
     const isDetail =
