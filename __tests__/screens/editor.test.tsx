@@ -9,6 +9,7 @@ import {
   createCoaster,
   createDraftState,
 } from '../../dev/browser/sampleDesigns';
+import { useEditorActions } from '../../src/components/editor/useEditorActions';
 import { createGray, createRgbaImage, encodeImage } from '../support/images';
 import { listHostViews } from './support/nativeSvg';
 import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from './support/renderApp';
@@ -22,6 +23,14 @@ import {
   tap,
   waitForView,
 } from './support/steps';
+
+// Every render of the editor calls this hook once, so its calls count the renders.
+jest.mock('../../src/components/editor/useEditorActions', () => ({
+  useEditorActions: jest.fn(
+    jest.requireActual('../../src/components/editor/useEditorActions')
+      .useEditorActions,
+  ),
+}));
 
 const SQUARE_SVG =
   '<svg xmlns="http://www.w3.org/2000/svg" width="20mm" height="20mm" viewBox="0 0 20 20"><path d="M2 2H18V18H2Z"/></svg>';
@@ -126,6 +135,18 @@ it('imports an SVG', async () => {
   await tap('Add to design');
 
   expect(await findLabel(/^Canvas, 1 /)).toBeOnTheScreen();
+});
+
+it('does not re-render the editor for the progress of an import', async () => {
+  const { services } = await openNewDesign();
+  await stubPickedFile(services, 'square.svg', Buffer.from(SQUARE_SVG));
+  useEditorActions.mockClear();
+
+  await tap('Import');
+  await findControl('Add to design');
+
+  // The tap itself may render it once.
+  expect(useEditorActions.mock.calls.length).toBeLessThanOrEqual(1);
 });
 
 it('draws a photo as a native image', async () => {
