@@ -37,3 +37,13 @@ it.each(['scale(-1 1)', 'scale(-2 1)', 'scale(2 1)'])(
     expect(isEngravedAt(22, 20)).toBe(true);
   },
 );
+
+it('fills a stretched, stroked shape whose user units are tiny', async () => {
+  const { isEngravedAt } = await resolveSvg(
+    createSvg(
+      '<path d="M1e-6 1e-6h4e-6v4e-6h-4e-6z" stroke="#000" stroke-width="2e-7" transform="scale(1e7 5e6)"/>',
+    ),
+  );
+
+  expect(isEngravedAt(20, 10)).toBe(true);
+});

@@ -8,7 +8,7 @@ import {
   transformPolylines,
   transformRings,
 } from '../geometry/matrix';
-import { flattenPathSegments, type FlattenOptions } from '../geometry/pathData';
+import { flattenPathSegments } from '../geometry/pathData';
 import {
   calculateLength,
   countVertices,
@@ -69,29 +69,24 @@ export function createShapeFlattener(
     });
   }
 
-  /** `stroke` and the result are in the units that `options.matrix` maps to. */
-  function flattenStroked(
-    { segments, fill }: Shape,
+  /** `stroke`, `strokeTolerance` and the result are in the units of `polylines`. */
+  function flattenStroke(
+    polylines: Polyline[],
     stroke: ShapeStroke,
-    options: FlattenOptions,
-  ): FlatShape & { stroke: FlatStroke } {
-    const polylines = flattenPathSegments(segments, options);
+    strokeTolerance: number,
+  ): FlatStroke {
     addVertices(countVertices(listCoordinates(polylines)));
     const centerLines = applyDashes(polylines, stroke);
     function createRings(): Coordinates[] {
-      const rings = strokePolylines(centerLines, stroke, options.tolerance);
+      const rings = strokePolylines(centerLines, stroke, strokeTolerance);
       addVertices(countVertices(rings));
       return rings;
     }
-    return {
-      fillRings: fill ? toRings(polylines) : [],
-      stroke: { centerLines, width: stroke.width, createRings },
-    };
+    return { centerLines, width: stroke.width, createRings };
   }
 
-  return shape => {
-    const { segments, fill, stroke } = shape;
-    const matrix = multiplyMatrices(pageMatrix, shape.matrix);
+  return ({ segments, matrix: shapeMatrix, fill, stroke }) => {
+    const matrix = multiplyMatrices(pageMatrix, shapeMatrix);
     const meanScale = calculateMeanScale(matrix);
     if (!(meanScale > 0)) {
       return { fillRings: [], stroke: null };
@@ -103,23 +98,30 @@ export function createShapeFlattener(
       addVertices(countVertices(fillRings));
       return { fillRings: fill ? fillRings : [], stroke: null };
     }
-    // A skew or a stretch distorts the width too, so such a stroke is built in user units.
     if (isSimilarity(matrix)) {
-      return flattenStroked(shape, scaleStroke(stroke, meanScale), {
-        matrix,
-        tolerance,
-      });
+      const polylines = flattenPathSegments(segments, { matrix, tolerance });
+      return {
+        fillRings: fill ? toRings(polylines) : [],
+        stroke: flattenStroke(
+          polylines,
+          scaleStroke(stroke, meanScale),
+          tolerance,
+        ),
+      };
     }
-    const flat = flattenStroked(shape, stroke, {
-      tolerance: tolerance / calculateMaxScale(matrix),
+    // A skew or a stretch distorts the width too, so the stroke is built in user units.
+    const userTolerance = tolerance / calculateMaxScale(matrix);
+    const polylines = flattenPathSegments(segments, {
+      tolerance: userTolerance,
     });
+    const userStroke = flattenStroke(polylines, stroke, userTolerance);
     return {
-      fillRings: transformRings(flat.fillRings, matrix),
+      fillRings: fill ? toRings(transformPolylines(polylines, matrix)) : [],
       stroke: {
-        centerLines: transformPolylines(flat.stroke.centerLines, matrix),
+        centerLines: transformPolylines(userStroke.centerLines, matrix),
         width: stroke.width * meanScale,
         createRings: () =>
-          orientRings(transformRings(flat.stroke.createRings(), matrix)),
+          orientRings(transformRings(userStroke.createRings(), matrix)),
       },
     };
   };
