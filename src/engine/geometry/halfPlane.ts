@@ -21,17 +21,18 @@ interface Run {
   next: Run | null;
 }
 
-/** Returns where the edge that ends at `ring[to]` crosses the boundary. */
+/** Returns where the edge that ends at `ring[endIndex]` crosses the boundary. */
 function locateCrossing(
   ring: Coordinates,
-  to: number,
+  endIndex: number,
   { axis, limit }: HalfPlane,
 ): number {
-  const from = (to || ring.length) - 2;
+  const startIndex = (endIndex || ring.length) - 2;
   const fraction =
-    (limit - ring[from + axis]) / (ring[to + axis] - ring[from + axis]);
-  const start = ring[from + 1 - axis];
-  return start + fraction * (ring[to + 1 - axis] - start);
+    (limit - ring[startIndex + axis]) /
+    (ring[endIndex + axis] - ring[startIndex + axis]);
+  const start = ring[startIndex + 1 - axis];
+  return start + fraction * (ring[endIndex + 1 - axis] - start);
 }
 
 function appendRuns(runs: Run[], ring: Coordinates, plane: HalfPlane): void {
@@ -72,8 +73,12 @@ function linkRuns(runs: Run[], { axis, limit }: HalfPlane): Coordinates[] {
       const { ring, startIndex, endIndex, entry, exit, next } = run;
       const { length } = ring;
       linked.push(axis ? entry : limit, axis ? limit : entry);
-      for (let at = startIndex; at !== endIndex; at = (at + 2) % length) {
-        linked.push(ring[at], ring[at + 1]);
+      for (
+        let index = startIndex;
+        index !== endIndex;
+        index = (index + 2) % length
+      ) {
+        linked.push(ring[index], ring[index + 1]);
       }
       linked.push(axis ? exit : limit, axis ? limit : exit);
       run.next = null;

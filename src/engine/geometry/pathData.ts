@@ -89,8 +89,12 @@ export function flattenPathSegments(
         if (coordinates.length > 2 || !isMove) {
           polylines.push(createPolyline(coordinates, !isMove, tolerance));
         }
-        x = startX = isMove ? segment[1] : startX;
-        y = startY = isMove ? segment[2] : startY;
+        if (isMove) {
+          startX = segment[1];
+          startY = segment[2];
+        }
+        x = startX;
+        y = startY;
         coordinates = [a * x + c * y + e, b * x + d * y + f];
       }
     }

@@ -21,8 +21,8 @@ export async function weldFills(
 ): Promise<Rings> {
   const outline: Rings = [];
 
-  /** A ring that touches no other needs no welding, and joins the outline. Returns the others. */
-  async function takeTouchingRings(subject: Rings): Promise<Rings> {
+  /** Appends to `outline` the rings that need no welding, and returns the others. */
+  async function appendIsolatedRings(subject: Rings): Promise<Rings> {
     const { resolved, remaining } = resolveNestedRings(
       { subject, clip: [] },
       windings => windings.subject !== 0,
@@ -33,7 +33,7 @@ export async function weldFills(
     return remaining.subject;
   }
 
-  async function cleanRings(clipped: Rings): Promise<Rings> {
+  async function removeSpikesSliced(clipped: Rings): Promise<Rings> {
     if (slicer.isDue()) {
       await slicer.yieldToUi();
     }
@@ -41,12 +41,14 @@ export async function weldFills(
   }
 
   for (const group of groupByBounds(rings, TOUCH_DISTANCE)) {
-    const touching = await takeTouchingRings(group);
+    const touching = await appendIsolatedRings(group);
     if (touching.length > 0) {
-      const united = await cleanRings(unionRings(touching));
-      let welded = await takeTouchingRings(united);
+      const united = await removeSpikesSliced(unionRings(touching));
+      let welded = await appendIsolatedRings(united);
       for (const distance of [SLIVER_WIDTH, -SLIVER_WIDTH]) {
-        welded = await cleanRings(offsetRings(welded, distance, 'miter'));
+        welded = await removeSpikesSliced(
+          offsetRings(welded, distance, 'miter'),
+        );
       }
       welded.forEach(ring => outline.push(ring));
     }
